@@ -1,0 +1,3 @@
+import type { Design } from "../../../types/catalog";
+
+export const invitationDesigns: readonly Design[] = [];

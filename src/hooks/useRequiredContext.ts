@@ -1,0 +1,13 @@
+import { useContext, type Context } from "react";
+
+/** Reads `context`, and throws when no `providerName` is mounted above the caller. */
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string
+): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`The calling component must be a descendant of ${providerName}`);
+  }
+  return value;
+}

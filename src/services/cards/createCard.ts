@@ -1,0 +1,35 @@
+import { appendTitleSuffix } from "./appendTitleSuffix";
+import { DEFAULT_PHOTO_TRANSFORM } from "../../data/cardRules";
+import type { Card } from "../../types/card";
+import type { Template } from "../../types/catalog";
+
+type CreateCardOptions = { id: string; now: Date; languageTag: string };
+
+export function createCard(template: Template, { id, now, languageTag }: CreateCardOptions): Card {
+  const dateText = now.toLocaleDateString(languageTag, { month: "short", day: "numeric" });
+  return {
+    id,
+    title: appendTitleSuffix(template.name, ` · ${dateText}`),
+    designId: template.id,
+    heading: template.defaultHeading,
+    recipient: "",
+    message: template.defaultMessage,
+    sender: "",
+    eventDate: null,
+    eventTime: null,
+    eventLocation: null,
+    photoId: null,
+    photoTransform: DEFAULT_PHOTO_TRANSFORM,
+    paletteId: template.defaultPaletteId,
+    typeStyleId: template.defaultTypeStyleId,
+    alignment: template.defaultAlignment,
+    spacing: "normal",
+    frameId: template.defaultFrameId,
+    sizeKey: template.defaultSizeKey,
+    stickers: [],
+    status: "active",
+    trashedAt: null,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString()
+  };
+}
