@@ -1,6 +1,6 @@
 import { defineConfig, globalIgnores } from "eslint/config";
 import expoConfig from "eslint-config-expo/flat.js";
-import typescriptEslint from "typescript-eslint";
+import { configs as typescriptConfigs } from "typescript-eslint";
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**"];
 
@@ -64,7 +64,7 @@ export default defineConfig(
   {
     files: ["index.ts", "App.tsx", "{src,dev,scripts}/**/*.{ts,tsx,mts}"],
     ignores: TEST_FILES,
-    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: { parserOptions: { project: "./tsconfig.json" } },
     rules: {
       "@typescript-eslint/consistent-type-definitions": ["error", "type"],

@@ -15,10 +15,7 @@ export type PhotoTransform = {
   scale: number;
 };
 
-export type StickerPlacement = {
-  id: string;
-  cardId: string;
-  stickerId: string;
+export type StickerTransform = {
   /** Center, as a fraction of the card's width. */
   x: number;
   /** Center, as a fraction of the card's height. */
@@ -26,6 +23,12 @@ export type StickerPlacement = {
   scale: number;
   /** Degrees, clockwise. */
   rotation: number;
+};
+
+export type StickerPlacement = StickerTransform & {
+  id: string;
+  cardId: string;
+  stickerId: string;
   /** A higher value is drawn in front. */
   z: number;
 };

@@ -64,7 +64,7 @@ export type PhotoShape = "rectangle" | "rounded" | "arch" | "circle";
 export type PhotoSlot = {
   rect: Rect;
   shape: PhotoShape;
-  /** Width ÷ height. When set, the photo is the largest such rectangle centered in `rect`. */
+  /** Width ÷ height; 1 for a circle. The photo is the largest such rectangle inside `rect`. */
   aspectRatio?: number;
   /** Degrees, clockwise about the center. */
   rotation?: number;

@@ -1,6 +1,6 @@
-import type { Alignment, SizeKey } from "./card";
+import type { Alignment, PhotoAsset, PhotoTransform, SizeKey, StickerPlacement } from "./card";
 import type { CardFont, FontSizes, Palette, PhotoShape, SlotField, TextSlot } from "./catalog";
-import type { Point, Rect, Size } from "./geometry";
+import type { Rect, Size } from "./geometry";
 
 // Every length in this file is in card units: the card's short side, its width, is 1000.
 
@@ -32,30 +32,17 @@ export type SceneTextBlock = {
   font: CardFont;
   fontSize: number;
   color: string;
-  alignment: Alignment;
+  /**
+   * The point of a line's rectangle that its text is pinned to: the center when widths are exact,
+   * the aligned edge when they are estimates.
+   */
+  anchor: Alignment;
   /** The union of the lines' rectangles. */
   bounds: Rect;
   lines: SceneTextLine[];
 };
 
-export type ScenePhoto = {
-  localPath: string;
-  slot: ResolvedPhotoSlot;
-  /** The whole image, relative to the slot's top-left corner. It always covers the slot. */
-  imageRect: Rect;
-  /** Source pixels per card unit. */
-  pixelDensity: number;
-};
-
-export type SceneSticker = {
-  /** The id of the `StickerPlacement`. */
-  id: string;
-  stickerId: string;
-  center: Point;
-  /** Side of the sticker's square. */
-  size: number;
-  rotation: number;
-};
+export type ScenePhoto = { asset: PhotoAsset; slot: ResolvedPhotoSlot; transform: PhotoTransform };
 
 export type SceneWarning =
   | { kind: "textCutOff"; field: SlotField }
@@ -74,6 +61,6 @@ export type Scene = Size & {
   /** Ornamental rules, such as the one above the event details. */
   dividers: Rect[];
   /** In drawing order, back to front. */
-  stickers: SceneSticker[];
+  stickers: StickerPlacement[];
   warnings: SceneWarning[];
 };

@@ -5,7 +5,7 @@ export const TEST_LOCALE = { languageTag: "en-US", regionCode: "US", uses24HourC
 export const TEST_NOW = new Date("2027-01-08T12:00:00.000Z");
 
 export function createTestCard(overrides = {}, template = blankTemplate) {
-  const card = createCard(template, { id: "card-1", now: TEST_NOW, languageTag: "en-US" });
+  const card = createCard(template, { id: "card-1", now: TEST_NOW, locale: TEST_LOCALE });
   return { ...card, ...overrides };
 }
 

@@ -2,11 +2,13 @@ import { appendTitleSuffix } from "./appendTitleSuffix";
 import { DEFAULT_PHOTO_TRANSFORM } from "../../data/cardRules";
 import type { Card } from "../../types/card";
 import type { Template } from "../../types/catalog";
+import type { DeviceLocale } from "../../types/scene";
+import { formatDate } from "../dates/formatDate";
 
-type CreateCardOptions = { id: string; now: Date; languageTag: string };
+type CreateCardOptions = { id: string; now: Date; locale: DeviceLocale };
 
-export function createCard(template: Template, { id, now, languageTag }: CreateCardOptions): Card {
-  const dateText = now.toLocaleDateString(languageTag, { month: "short", day: "numeric" });
+export function createCard(template: Template, { id, now, locale }: CreateCardOptions): Card {
+  const dateText = formatDate(now, locale, "monthAndDay");
   return {
     id,
     title: appendTitleSuffix(template.name, ` · ${dateText}`),

@@ -1,0 +1,16 @@
+import type { LaunchOptions } from "@playwright/test";
+import { sync as findExecutable } from "which";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    (process.env.CHROMIUM_PATH as string | undefined) ??
+    EXECUTABLE_NAMES.map((name) => findExecutable(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(", ")} is on PATH, and CHROMIUM_PATH is not set`
+    );
+  }
+  return { executablePath, args: ["--disable-quic", "--font-render-hinting=none"] };
+}

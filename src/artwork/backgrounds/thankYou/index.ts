@@ -1,0 +1,3 @@
+import type { BackgroundArt } from "../../../types/artwork";
+
+export const thankYouBackgrounds: Record<string, BackgroundArt> = {};

@@ -1,0 +1,8 @@
+export function clampNumber(value: number, minimum: number, maximum: number): number {
+  "worklet";
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function sumNumbers(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
