@@ -2,6 +2,7 @@ import type { ComponentType, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { CardSheet } from "./CardSheet";
+import { IdentitySheet } from "./IdentitySheet";
 import { StickerSheet } from "./StickerSheet";
 import { useBundledFonts } from "../../src/hooks/useBundledFonts";
 import { colors } from "../../src/theme/theme";
@@ -10,6 +11,7 @@ type SheetProps = { query: URLSearchParams };
 
 const SHEETS_BY_NAME: Record<string, ComponentType<SheetProps>> = {
   cards: CardSheet,
+  identity: IdentitySheet,
   stickers: StickerSheet
 };
 
