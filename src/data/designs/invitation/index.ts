@@ -1,3 +1,4 @@
+import { mirrorBall } from "./mirrorBall";
 import type { Design } from "../../../types/catalog";
 
-export const invitationDesigns: readonly Design[] = [];
+export const invitationDesigns: readonly Design[] = [mirrorBall];
