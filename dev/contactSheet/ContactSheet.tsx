@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { AppIconSheet } from "./AppIconSheet";
 import { CardSheet } from "./CardSheet";
 import { IdentitySheet } from "./IdentitySheet";
 import { StickerSheet } from "./StickerSheet";
@@ -10,6 +11,7 @@ import { colors } from "../../src/theme/theme";
 type SheetProps = { query: URLSearchParams };
 
 const SHEETS_BY_NAME: Record<string, ComponentType<SheetProps>> = {
+  "app-icons": AppIconSheet,
   cards: CardSheet,
   identity: IdentitySheet,
   stickers: StickerSheet

@@ -3,9 +3,11 @@ import { Svg } from "react-native-svg";
 
 import { Wren } from "./parts/Wren";
 
+export const WREN_MARK_VIEW_BOX = "-95 -98 200 200";
+
 export function WrenMark({ size }: { size: number }): ReactNode {
   return (
-    <Svg width={size} height={size} viewBox="-96 -100 200 200">
+    <Svg width={size} height={size} viewBox={WREN_MARK_VIEW_BOX}>
       <Wren placement={{ x: 0, y: 0 }} />
     </Svg>
   );
