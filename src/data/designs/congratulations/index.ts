@@ -1,3 +1,4 @@
+import { laurel } from "./laurel";
 import type { Design } from "../../../types/catalog";
 
-export const congratulationsDesigns: readonly Design[] = [];
+export const congratulationsDesigns: readonly Design[] = [laurel];

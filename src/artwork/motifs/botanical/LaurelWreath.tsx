@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { G } from "react-native-svg";
+
+import { LaurelBranch } from "./LaurelBranch";
+import type { ArtColors } from "../../../types/artwork";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { RibbonBow } from "../ornaments/RibbonBow";
+import { FacetedStars } from "../sky/FacetedStars";
+
+type LaurelWreathProps = {
+  placement: Placement;
+  /** Radii of the stems' ellipse. The leaf spacing suits values from 300 to 400. */
+  radiusX: number;
+  radiusY: number;
+  colors: ArtColors;
+};
+
+/** Two branches, a star and a bow, centered on the origin and reaching 115 beyond the radii. */
+export function LaurelWreath({ placement, ...branchProps }: LaurelWreathProps): ReactNode {
+  const { radiusY, colors } = branchProps;
+  return (
+    <G transform={formatTransform(placement)}>
+      <LaurelBranch placement={{ x: 0, y: 0 }} {...branchProps} />
+      <LaurelBranch placement={{ x: 0, y: 0, isMirrored: true }} {...branchProps} />
+      <FacetedStars placements={[{ x: 0, y: 10 - radiusY, scale: 1.15 }]} ramp={colors.gold} />
+      <RibbonBow placement={{ x: 0, y: radiusY }} ramp={colors.petal} />
+    </G>
+  );
+}
