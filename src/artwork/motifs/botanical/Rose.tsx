@@ -32,9 +32,9 @@ export function Rose({ placement, ramp }: RoseProps): ReactNode {
     <G transform={formatTransform(placement)}>
       <Path
         d={repeatPath(PETAL_PATH, createRadialPlacements(5))}
-        fill={mixColors(ramp.base, ramp.dark, 0.25)}
+        fill={mixColors(ramp.base, ramp.dark, 0.7)}
       />
-      <Path d={repeatPath(PETAL_PATH, middlePetals)} fill={mixColors(ramp.dark, ramp.deep, 0.2)} />
+      <Path d={repeatPath(PETAL_PATH, middlePetals)} fill={mixColors(ramp.dark, ramp.deep, 0.45)} />
       <Path d={CUP_PATH} fill={ramp.base} />
       <Path d={OPENING_PATH} fill={ramp.deep} />
       <Path d={SPIRAL_PATH + RIGHT_PETAL_PATH} fill={mixColors(ramp.base, ramp.light, 0.25)} />
