@@ -1,13 +1,23 @@
 import type { ReactNode } from "react";
-import { G, Rect } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 
+import { buildInsetOutlinePath, createCornerPlacements } from "./frameGeometry";
+import { FrameMat } from "./FrameMat";
 import type { FrameArtProps } from "../../types/artwork";
+import { repeatPath } from "../paths/placement";
 
-export function DoubleLineFrame({ width, height, colors }: FrameArtProps): ReactNode {
+const KNOT_PATH = "M46 46H16V16H46ZM46 64H64V46";
+
+/** A heavy and a fine gold rule, joined by a square knot in each corner. */
+export function DoubleLineFrame({ colors, ...cardSize }: FrameArtProps): ReactNode {
   return (
-    <G fill="none" stroke={colors.gold.base}>
-      <Rect x={26} y={26} width={width - 52} height={height - 52} strokeWidth={7} />
-      <Rect x={42} y={42} width={width - 84} height={height - 84} strokeWidth={2} />
-    </G>
+    <>
+      <FrameMat cardSize={cardSize} thickness={46} color={colors.background} />
+      <G fill="none" stroke={colors.gold.base}>
+        <Path d={buildInsetOutlinePath(cardSize, 31)} strokeWidth={8} />
+        <Path d={buildInsetOutlinePath(cardSize, 46)} strokeWidth={3} />
+        <Path d={repeatPath(KNOT_PATH, createCornerPlacements(cardSize))} strokeWidth={3} />
+      </G>
+    </>
   );
 }
