@@ -1,3 +1,4 @@
+import { balloons } from "./balloons";
 import type { Design } from "../../../types/catalog";
 
-export const birthdayDesigns: readonly Design[] = [];
+export const birthdayDesigns: readonly Design[] = [balloons];
