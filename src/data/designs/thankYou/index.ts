@@ -1,3 +1,4 @@
+import { wildflowers } from "./wildflowers";
 import type { Design } from "../../../types/catalog";
 
-export const thankYouDesigns: readonly Design[] = [];
+export const thankYouDesigns: readonly Design[] = [wildflowers];
