@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { Circle, G, Path } from "react-native-svg";
+
+import type { StickerArtProps } from "../../../types/artwork";
+import { mixColors } from "../../artColors";
+import { Leaves } from "../../motifs/botanical/Leaves";
+import { createRadialPlacements, repeatPath } from "../../paths/placement";
+import { buildCirclePath } from "../../paths/shapes";
+
+const PETAL_PATH = "M0-30C-18-46-16-70 0-90C16-70 18-46 0-30Z";
+const PETAL_HIGHLIGHT_PATH = "M0-30C-18-46-16-70 0-90Q-5-60 0-30Z";
+
+const LEAF_PLACEMENTS = [
+  { x: -26, y: 26, scale: 0.92, rotation: -138 },
+  { x: 26, y: 26, scale: 0.92, rotation: 132 }
+];
+
+export function SunflowerSticker({ colors }: StickerArtProps): ReactNode {
+  return (
+    <>
+      <Leaves placements={LEAF_PLACEMENTS} ramp={colors.foliage} />
+      <G transform="translate(0 -6)">
+        <Path d={repeatPath(PETAL_PATH, createRadialPlacements(12, 15))} fill={colors.gold.dark} />
+        <Path d={repeatPath(PETAL_PATH, createRadialPlacements(12))} fill={colors.gold.base} />
+        <Path
+          d={repeatPath(PETAL_HIGHLIGHT_PATH, createRadialPlacements(12))}
+          fill={colors.gold.light}
+        />
+        <Circle r={40} fill={mixColors(colors.black, colors.gold.deep, 0.4)} />
+        <Circle r={23} fill={colors.black} />
+        <Path
+          d={repeatPath(buildCirclePath(0, -32, 2.4), createRadialPlacements(18))}
+          fill={colors.gold.light}
+        />
+        <Path
+          d={repeatPath(
+            buildCirclePath(0, -15, 2) + buildCirclePath(3, -6, 1.5),
+            createRadialPlacements(8)
+          )}
+          fill={colors.gold.dark}
+        />
+      </G>
+    </>
+  );
+}
