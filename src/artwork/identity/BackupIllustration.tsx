@@ -4,6 +4,8 @@ import { G, Path, Rect } from "react-native-svg";
 import { getIdentityColors } from "./identityColors";
 import { IllustrationSvg } from "./parts/IllustrationSvg";
 import { Wren } from "./parts/Wren";
+import { Leaves } from "../motifs/botanical/Leaves";
+import { Peony } from "../motifs/botanical/Peony";
 import { RoundStroke } from "../motifs/RoundStroke";
 import { repeatPath } from "../paths/placement";
 import { HEART_PATH, SPARKLE_PATH } from "../paths/shapes";
@@ -28,6 +30,10 @@ const CARD_STAR_PLACEMENTS = [
   { x: 34, y: -70 },
   { x: 36, y: -40, scale: 0.7 }
 ];
+const LEAF_PLACEMENTS = [
+  { x: -6, y: -22, scale: 0.44, rotation: -130 },
+  { x: 6, y: -22, scale: 0.44, rotation: 130 }
+];
 
 /** A keepsake box of cards, with the wren perched on its edge. */
 export function BackupIllustration({ size }: { size: number }): ReactNode {
@@ -41,9 +47,10 @@ export function BackupIllustration({ size }: { size: number }): ReactNode {
       </G>
       <G transform="translate(-66 4) rotate(-11)">
         <Rect x={-52} y={-84} width={104} height={150} rx={6} fill={brand.white} />
-        <Path d={HEART_PATH} fill={peony.petal.base} transform="translate(0 -34) scale(2.8)" />
+        <Leaves placements={LEAF_PLACEMENTS} ramp={peony.foliage} />
+        <Peony placement={{ x: 0, y: -38, scale: 0.36 }} ramp={peony.petal} colors={peony} />
       </G>
-      <G transform="translate(40 20) rotate(8)">
+      <G transform="translate(32 22) rotate(6) scale(0.92)">
         <Rect x={-56} y={-66} width={112} height={120} rx={6} fill={peony.petal.light} />
         <Path d={ENVELOPE_FLAP_PATH} fill={peony.petal.pale} />
         <Path d={HEART_PATH} fill={peony.petal.base} transform="translate(0 -22) scale(1.3)" />
@@ -63,7 +70,7 @@ export function BackupIllustration({ size }: { size: number }): ReactNode {
         strokeWidth={6}
       />
       <RoundStroke d={LABEL_LINES_PATH} stroke={brand.primary.light} strokeWidth={4} />
-      <Wren placement={{ x: 130, y: -20, scale: 0.58, isMirrored: true }} />
+      <Wren placement={{ x: 126, y: -21, scale: 0.6, isMirrored: true }} />
     </IllustrationSvg>
   );
 }
