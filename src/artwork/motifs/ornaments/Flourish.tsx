@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { MIRRORED_PAIR } from "../../paths/symmetry";
 
 type FlourishProps = { placement: Placement; color: string };
 
@@ -14,7 +15,7 @@ export function Flourish({ placement, color }: FlourishProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
       <Path
-        d={SCROLL_PATH + repeatPath(SCROLL_PATH, [{ x: 0, y: 0, isMirrored: true }])}
+        d={repeatPath(SCROLL_PATH, MIRRORED_PAIR)}
         fill="none"
         stroke={color}
         strokeWidth={2.6}

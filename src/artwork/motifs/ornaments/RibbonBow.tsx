@@ -3,13 +3,9 @@ import { G, Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
 import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { MIRRORED_PAIR } from "../../paths/symmetry";
 
 type RibbonBowProps = { placement: Placement; ramp: ColorRamp };
-
-const BOTH_SIDES: readonly Placement[] = [
-  { x: 0, y: 0 },
-  { x: 0, y: 0, isMirrored: true }
-];
 
 const TAIL_START_PATH = "M10-4C42 32 84 56 146 42L156 72C84 90 28 60-2 12Z";
 const TAIL_FOLD_PATH = "M156 72C146 78 134 84 132 94L120 64L146 50Z";
@@ -24,18 +20,18 @@ const KNOT_PATH = "M-15-19Q0-25 15-19Q23 0 15 19Q0 25-15 19Q-23 0-15-19Z";
 export function RibbonBow({ placement, ramp }: RibbonBowProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(TAIL_END_PATH, BOTH_SIDES)} fill={ramp.dark} />
-      <Path d={repeatPath(TAIL_FOLD_PATH, BOTH_SIDES)} fill={ramp.deep} />
-      <Path d={repeatPath(TAIL_START_PATH, BOTH_SIDES)} fill={ramp.base} />
+      <Path d={repeatPath(TAIL_END_PATH, MIRRORED_PAIR)} fill={ramp.dark} />
+      <Path d={repeatPath(TAIL_FOLD_PATH, MIRRORED_PAIR)} fill={ramp.deep} />
+      <Path d={repeatPath(TAIL_START_PATH, MIRRORED_PAIR)} fill={ramp.base} />
       <Path
-        d={repeatPath(LOOP_PATH, BOTH_SIDES)}
+        d={repeatPath(LOOP_PATH, MIRRORED_PAIR)}
         fill={ramp.base}
         stroke={ramp.dark}
         strokeWidth={2}
       />
-      <Path d={repeatPath(LOOP_INSIDE_PATH, BOTH_SIDES)} fill={ramp.deep} />
+      <Path d={repeatPath(LOOP_INSIDE_PATH, MIRRORED_PAIR)} fill={ramp.deep} />
       <Path d={KNOT_PATH} fill={ramp.base} stroke={ramp.deep} strokeWidth={2} />
-      <Path d={repeatPath(LOOP_SHEEN_PATH + TAIL_SHEEN_PATH, BOTH_SIDES)} fill={ramp.light} />
+      <Path d={repeatPath(LOOP_SHEEN_PATH + TAIL_SHEEN_PATH, MIRRORED_PAIR)} fill={ramp.light} />
     </G>
   );
 }

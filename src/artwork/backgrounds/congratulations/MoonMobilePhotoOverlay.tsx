@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { Path } from "react-native-svg";
+
+import type { PhotoOverlayProps } from "../../../types/artwork";
+import { buildPhotoOutlinePath } from "../../paths/shapes";
+
+export function MoonMobilePhotoOverlay({ colors, photoSlot }: PhotoOverlayProps): ReactNode {
+  const outlinePath = buildPhotoOutlinePath(photoSlot);
+  return (
+    <>
+      <Path d={outlinePath} fill="none" stroke={colors.white} strokeWidth={14} />
+      <Path
+        d={outlinePath}
+        fill="none"
+        stroke={colors.gold.base}
+        strokeWidth={2.2}
+        strokeDasharray="8 8"
+        strokeLinecap="round"
+      />
+    </>
+  );
+}
