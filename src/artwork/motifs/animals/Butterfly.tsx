@@ -4,6 +4,7 @@ import { G, Path } from "react-native-svg";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
 import { buildCirclePath } from "../../paths/shapes";
+import { MIRRORED_PAIR } from "../../paths/symmetry";
 import { RoundStroke } from "../RoundStroke";
 
 type ButterflyProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
@@ -18,10 +19,6 @@ const HINDWING_CELLS_PATH =
 const BODY_PATH =
   "M0-34C8-34 9-25 5-21C10-12 8 0 5 6C8 20 4 38 0 44C-4 38-8 20-5 6C-8 0-10-12-5-21C-9-25-8-34 0-34Z";
 const ANTENNA_PATH = "M2-32C5-48 10-62 20-66C25-67 25-61 21-61";
-const SIDES: Placement[] = [
-  { x: 0, y: 0 },
-  { x: 0, y: 0, isMirrored: true }
-];
 
 /** A butterfly with open wings, 200 wide and 160 tall, centered on the origin. */
 export function Butterfly({ placement, ramp, colors }: ButterflyProps): ReactNode {
@@ -35,13 +32,17 @@ export function Butterfly({ placement, ramp, colors }: ButterflyProps): ReactNod
   ].join("");
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(HINDWING_PATH, SIDES)} fill={edgeRamp.dark} />
-      <Path d={repeatPath(HINDWING_CELLS_PATH, SIDES)} fill={edgeRamp.light} />
-      <Path d={repeatPath(FOREWING_PATH, SIDES)} fill={edgeRamp.base} />
-      <Path d={repeatPath(FOREWING_CELLS_PATH, SIDES)} fill={ramp.base} />
-      <Path d={repeatPath(spotsPath, SIDES)} fill={colors.white} />
+      <Path d={repeatPath(HINDWING_PATH, MIRRORED_PAIR)} fill={edgeRamp.dark} />
+      <Path d={repeatPath(HINDWING_CELLS_PATH, MIRRORED_PAIR)} fill={edgeRamp.light} />
+      <Path d={repeatPath(FOREWING_PATH, MIRRORED_PAIR)} fill={edgeRamp.base} />
+      <Path d={repeatPath(FOREWING_CELLS_PATH, MIRRORED_PAIR)} fill={ramp.base} />
+      <Path d={repeatPath(spotsPath, MIRRORED_PAIR)} fill={colors.white} />
       <Path d={BODY_PATH} fill={colors.line} />
-      <RoundStroke d={repeatPath(ANTENNA_PATH, SIDES)} stroke={colors.line} strokeWidth={2.6} />
+      <RoundStroke
+        d={repeatPath(ANTENNA_PATH, MIRRORED_PAIR)}
+        stroke={colors.line}
+        strokeWidth={2.6}
+      />
     </G>
   );
 }

@@ -1,4 +1,5 @@
+import { lemonBranches } from "./lemonBranches";
 import { wildflowers } from "./wildflowers";
 import type { Design } from "../../../types/catalog";
 
-export const thankYouDesigns: readonly Design[] = [wildflowers];
+export const thankYouDesigns: readonly Design[] = [wildflowers, lemonBranches];

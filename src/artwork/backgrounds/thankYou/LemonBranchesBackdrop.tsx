@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { Path } from "react-native-svg";
+
+import { CornerLemonBranches } from "./CornerLemonBranches";
+import { SIDE_BRANCH } from "./lemonBranchShapes";
+import { getBoundingRect, insetRect } from "../../../services/geometry/rects";
+import type { BackdropProps } from "../../../types/artwork";
+import type { Rect } from "../../../types/geometry";
+import { LemonBranch } from "../../motifs/botanical/LemonBranch";
+import { getContentRects } from "../../paths/scatter";
+
+const STRIPE_COUNT = 13;
+const NOTCH_RADIUS = 40;
+
+/** Returns the outline of `rect` with a concave quarter circle at each corner. */
+function buildNotchedRectPath({ x, y, width, height }: Rect): string {
+  const arc = `A${NOTCH_RADIUS} ${NOTCH_RADIUS} 0 0 0`;
+  const right = x + width;
+  const bottom = y + height;
+  return [
+    `M${x + NOTCH_RADIUS} ${y}H${right - NOTCH_RADIUS}${arc} ${right} ${y + NOTCH_RADIUS}`,
+    `V${bottom - NOTCH_RADIUS}${arc} ${right - NOTCH_RADIUS} ${bottom}`,
+    `H${x + NOTCH_RADIUS}${arc} ${x} ${bottom - NOTCH_RADIUS}`,
+    `V${y + NOTCH_RADIUS}${arc} ${x + NOTCH_RADIUS} ${y}Z`
+  ].join("");
+}
+
+/** A notched panel on awning stripes. With a photo, the overlay draws the branches instead. */
+export function LemonBranchesBackdrop({ colors, layout }: BackdropProps): ReactNode {
+  const { width, height, photoSlot } = layout;
+  const stripeSpacing = width / STRIPE_COUNT;
+  const stripesPath = Array.from(
+    { length: STRIPE_COUNT },
+    (_, index) => `M${((index + 0.5) * stripeSpacing).toFixed(1)} 0V${height}`
+  ).join("");
+  const panelRect = getBoundingRect(getContentRects(layout, photoSlot ? 44 : 104));
+  const hasSideBranches = !photoSlot && height > width;
+  return (
+    <>
+      <Path d={stripesPath} stroke={colors.gold.faint} strokeWidth={stripeSpacing / 2} />
+      <Path
+        d={buildNotchedRectPath(panelRect)}
+        fill={colors.backgroundTint}
+        stroke={colors.gold.base}
+        strokeWidth={5}
+      />
+      <Path
+        d={buildNotchedRectPath(insetRect(panelRect, 13))}
+        fill="none"
+        stroke={colors.gold.base}
+        strokeWidth={1.8}
+      />
+      {hasSideBranches && (
+        <>
+          <LemonBranch placement={{ x: 0, y: 0.64 * height }} shape={SIDE_BRANCH} colors={colors} />
+          <LemonBranch
+            placement={{ x: width, y: 0.16 * height, isMirrored: true }}
+            shape={SIDE_BRANCH}
+            colors={colors}
+          />
+        </>
+      )}
+      {!photoSlot && <CornerLemonBranches colors={colors} layout={layout} />}
+    </>
+  );
+}
