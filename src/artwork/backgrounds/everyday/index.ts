@@ -1,3 +1,10 @@
+import { SharedUmbrellaBackdrop } from "./SharedUmbrellaBackdrop";
+import { SharedUmbrellaPhotoOverlay } from "./SharedUmbrellaPhotoOverlay";
+import { SunriseBackdrop } from "./SunriseBackdrop";
+import { SunrisePhotoOverlay } from "./SunrisePhotoOverlay";
 import type { BackgroundArt } from "../../../types/artwork";
 
-export const everydayBackgrounds: Record<string, BackgroundArt> = {};
+export const everydayBackgrounds: Record<string, BackgroundArt> = {
+  sunrise: { Backdrop: SunriseBackdrop, PhotoOverlay: SunrisePhotoOverlay },
+  "shared-umbrella": { Backdrop: SharedUmbrellaBackdrop, PhotoOverlay: SharedUmbrellaPhotoOverlay }
+};

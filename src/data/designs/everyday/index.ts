@@ -1,3 +1,5 @@
+import { sharedUmbrella } from "./sharedUmbrella";
+import { sunrise } from "./sunrise";
 import type { Design } from "../../../types/catalog";
 
-export const everydayDesigns: readonly Design[] = [];
+export const everydayDesigns: readonly Design[] = [sunrise, sharedUmbrella];

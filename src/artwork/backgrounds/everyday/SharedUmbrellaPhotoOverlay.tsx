@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { RainyGround } from "./RainyGround";
+import { getBirdsPlacement, ShelteredBirds } from "./ShelteredBirds";
+import type { PhotoOverlayProps } from "../../../types/artwork";
+import { RoundStroke } from "../../motifs/RoundStroke";
+import { Rainbow } from "../../motifs/sky/Rainbow";
+import { buildPhotoOutlinePath } from "../../paths/shapes";
+
+/** Frames the arched photo with a rainbow and stands the birds beside it. */
+export function SharedUmbrellaPhotoOverlay({
+  colors,
+  layout,
+  photoSlot
+}: PhotoOverlayProps): ReactNode {
+  const { x, y, width } = photoSlot.rect;
+  const radius = width / 2;
+  const scale = radius / 100;
+  return (
+    <>
+      <Rainbow
+        placement={{ x: x + radius, y: y + radius, scale }}
+        colors={colors}
+        legLength={(layout.height - y - radius) / scale}
+      />
+      <RoundStroke d={buildPhotoOutlinePath(photoSlot)} stroke={colors.white} strokeWidth={7} />
+      <RainyGround colors={colors} layout={layout} flowerScale={0.66} />
+      <ShelteredBirds placement={getBirdsPlacement(layout)} colors={colors} />
+    </>
+  );
+}
