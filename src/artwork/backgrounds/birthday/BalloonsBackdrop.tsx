@@ -3,7 +3,7 @@ import { G } from "react-native-svg";
 
 import { CANOPY_BALLOONS, PHOTO_BALLOONS, type ArrangedBalloon } from "./balloonArrangements";
 import { clampNumber } from "../../../services/geometry/numbers";
-import { getBoundingRect, insetRect } from "../../../services/geometry/rects";
+import { insetRect } from "../../../services/geometry/rects";
 import { rotateVector } from "../../../services/geometry/rotation";
 import type { ArtColors, BackdropProps } from "../../../types/artwork";
 import type { Point, Rect } from "../../../types/geometry";
@@ -13,6 +13,7 @@ import { CurlingRibbon } from "../../motifs/party/CurlingRibbon";
 import { STAR_BALLOON_KNOT, StarBalloon } from "../../motifs/party/StarBalloon";
 import { formatTransform } from "../../paths/placement";
 import { getContentRects, scatterPlacements } from "../../paths/scatter";
+import { getTextEdges } from "../../paths/textArea";
 
 type BalloonWithRibbonProps = { balloon: ArrangedBalloon; colors: ArtColors };
 
@@ -68,7 +69,7 @@ function BalloonWithRibbon({ balloon, colors }: BalloonWithRibbonProps): ReactNo
 
 export function BalloonsBackdrop({ colors, layout }: BackdropProps): ReactNode {
   const { width, height, photoSlot } = layout;
-  const origin = { x: width / 2, y: getBoundingRect(layout.textSlots.map((slot) => slot.rect)).y };
+  const origin = { x: width / 2, y: getTextEdges(layout).top };
   const balloons = photoSlot ? PHOTO_BALLOONS : CANOPY_BALLOONS;
   const canopyHeight = photoSlot ? PHOTO_CANOPY_HEIGHT : CANOPY_HEIGHT;
   const scale = clampNumber(origin.y / canopyHeight, MIN_SCALE, MAX_SCALE);

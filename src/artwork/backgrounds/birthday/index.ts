@@ -1,7 +1,10 @@
 import { BalloonsBackdrop } from "./BalloonsBackdrop";
 import { BalloonsPhotoOverlay } from "./BalloonsPhotoOverlay";
+import { LayerCakeBackdrop } from "./LayerCakeBackdrop";
+import { LayerCakePhotoOverlay } from "./LayerCakePhotoOverlay";
 import type { BackgroundArt } from "../../../types/artwork";
 
 export const birthdayBackgrounds: Record<string, BackgroundArt> = {
-  balloons: { Backdrop: BalloonsBackdrop, PhotoOverlay: BalloonsPhotoOverlay }
+  balloons: { Backdrop: BalloonsBackdrop, PhotoOverlay: BalloonsPhotoOverlay },
+  "layer-cake": { Backdrop: LayerCakeBackdrop, PhotoOverlay: LayerCakePhotoOverlay }
 };

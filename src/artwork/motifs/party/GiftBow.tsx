@@ -4,7 +4,7 @@ import { G, Path } from "react-native-svg";
 import type { ColorRamp } from "../../../types/artwork";
 import { formatTransform, type Placement } from "../../paths/placement";
 
-type RibbonBowProps = { placement: Placement; ramp: ColorRamp };
+type GiftBowProps = { placement: Placement; ramp: ColorRamp };
 
 const TAILS_PATH =
   "M-6-4C-26 6-38 28-66 32L-54 41L-56 56C-26 48-16 22 2 6ZM6-4C28 4 42 22 70 24L60 35L63 49C32 44 18 22-2 6Z";
@@ -16,7 +16,7 @@ const HIGHLIGHTS_PATH =
 const KNOT_PATH = "M-10-11Q0-16 10-11Q15 0 10 11Q0 15-10 11Q-15 0-10-11Z";
 
 /** A tied bow with its knot at the origin: 160 wide, from y = -48 to 56. */
-export function RibbonBow({ placement, ramp }: RibbonBowProps): ReactNode {
+export function GiftBow({ placement, ramp }: GiftBowProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
       <Path d={TAILS_PATH} fill={ramp.dark} />
