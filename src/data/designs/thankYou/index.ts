@@ -1,5 +1,6 @@
 import { lemonBranches } from "./lemonBranches";
+import { teapot } from "./teapot";
 import { wildflowers } from "./wildflowers";
 import type { Design } from "../../../types/catalog";
 
-export const thankYouDesigns: readonly Design[] = [wildflowers, lemonBranches];
+export const thankYouDesigns: readonly Design[] = [wildflowers, lemonBranches, teapot];
