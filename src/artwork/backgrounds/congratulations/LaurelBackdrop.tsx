@@ -11,6 +11,7 @@ import type { Point, Rect } from "../../../types/geometry";
 import type { ResolvedLayout } from "../../../types/scene";
 import { LaurelWreath } from "../../motifs/botanical/LaurelWreath";
 import { Flourish } from "../../motifs/ornaments/Flourish";
+import { LaurelRule } from "../../motifs/ornaments/LaurelRule";
 import { FacetedStars } from "../../motifs/sky/FacetedStars";
 import { StarField } from "../../motifs/sky/StarField";
 import {
@@ -20,6 +21,7 @@ import {
   type Placement
 } from "../../paths/placement";
 import { getContentRects } from "../../paths/scatter";
+import { getTextEdges } from "../../paths/textArea";
 
 /** The radii apply before `scale`. */
 type WreathGeometry = { center: Point; scale: number; radiusX: number; radiusY: number };
@@ -91,7 +93,9 @@ export function LaurelBackdrop({ colors, layout }: BackdropProps): ReactNode {
   const { center, scale, radiusX, radiusY } = geometry;
   const placement = { ...center, scale };
   const edgeStars = getEdgeStars(layout);
+  const rulePlacement = { x: center.x, y: getTextEdges(layout).bottom + 36, scale: 0.8 };
   const excludedRects = [
+    createCenteredRect(rulePlacement, { width: 410, height: 100 }),
     ...getWreathRects(geometry),
     ...getContentRects(layout, 15),
     ...edgeStars.map((star) => createCenteredRect(star, { width: 84, height: 84 }))
@@ -110,6 +114,7 @@ export function LaurelBackdrop({ colors, layout }: BackdropProps): ReactNode {
         sparkleColor={colors.gold.base}
       />
       <FacetedStars placements={edgeStars} ramp={colors.gold} />
+      <LaurelRule placement={rulePlacement} ramp={colors.gold} />
       {!layout.photoSlot && (
         <G transform={formatTransform(placement)}>
           <Ellipse rx={radiusX} ry={radiusY} fill={colors.backgroundTint} />

@@ -51,14 +51,14 @@ export function MoonMobileBackdrop({ colors, layout }: BackdropProps): ReactNode
         sparkleColor={mixColors(skyColor, colors.white, 0.28)}
       />
       <CloudBank
-        placement={{ x: width / 2 + 40, y: textTop - 96, scale: 1.12 }}
+        placement={{ x: width / 2 + 40, y: textTop - 114, scale: 1.12 }}
         color={isDark ? colors.background : mixColors(skyRamp.base, skyRamp.light, 0.2)}
       />
       <CloudBank
-        placement={{ x: width / 2, y: textTop - 52, scale: 1.2, isMirrored: true }}
+        placement={{ x: width / 2, y: textTop - 72, scale: 1.2, isMirrored: true }}
         color={isDark ? skyRamp.faint : mixColors(skyRamp.light, skyRamp.pale, 0.5)}
       />
-      <CloudBank placement={{ x: width / 2, y: textTop - 16 }} color={colors.backgroundTint} />
+      <CloudBank placement={{ x: width / 2, y: textTop - 38 }} color={colors.backgroundTint} />
       <CloudBank
         placement={{ x: width / 2, y: height - 30, isMirrored: true }}
         color={colors.background}

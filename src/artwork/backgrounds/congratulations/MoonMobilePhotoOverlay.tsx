@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { PhotoOverlayProps } from "../../../types/artwork";
+import { RoundStroke } from "../../motifs/RoundStroke";
 import { buildPhotoOutlinePath } from "../../paths/shapes";
 
 export function MoonMobilePhotoOverlay({ colors, photoSlot }: PhotoOverlayProps): ReactNode {
@@ -9,13 +10,12 @@ export function MoonMobilePhotoOverlay({ colors, photoSlot }: PhotoOverlayProps)
   return (
     <>
       <Path d={outlinePath} fill="none" stroke={colors.white} strokeWidth={14} />
-      <Path
+      <RoundStroke
         d={outlinePath}
-        fill="none"
+
         stroke={colors.gold.base}
         strokeWidth={2.2}
         strokeDasharray="8 8"
-        strokeLinecap="round"
       />
     </>
   );

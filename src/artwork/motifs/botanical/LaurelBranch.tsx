@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
+import { RoundStroke } from "../RoundStroke";
 import { LaurelLeaves } from "./LaurelLeaves";
 import { convertRadiansToDegrees, rotateVector } from "../../../services/geometry/rotation";
 import type { ArtColors } from "../../../types/artwork";
@@ -70,7 +71,7 @@ export function LaurelBranch({
         shadeColor={colors.isDark ? mixColors(foliage.deep, colors.black, 0.3) : foliage.base}
         veinColor={foliage.dark}
       />
-      <Path d={stemPath} fill="none" stroke={gold.deep} strokeWidth={7} strokeLinecap="round" />
+      <RoundStroke d={stemPath} stroke={gold.deep} strokeWidth={7} />
       <Path
         d={repeatPath(BERRY_STALKS_PATH, berryNodes)}
         fill="none"

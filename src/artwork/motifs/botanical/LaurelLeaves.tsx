@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import { repeatPath, type Placement } from "../../paths/placement";
+import { RoundStroke } from "../RoundStroke";
 
 type LaurelLeavesProps = {
   /** Points on a stem, each rotated to the stem's direction. */
@@ -31,13 +32,12 @@ export function LaurelLeaves({
     <>
       <Path d={buildRowPath(LEAF_PATH)} fill={color} />
       <Path d={buildRowPath(SHADE_PATH)} fill={shadeColor} />
-      <Path
+      <RoundStroke
         d={buildRowPath(VEINS_PATH)}
-        fill="none"
+
         stroke={veinColor}
         strokeWidth={1.2}
         strokeOpacity={0.6}
-        strokeLinecap="round"
       />
     </>
   );

@@ -29,7 +29,7 @@ export function NurseryMobile({
 }: NurseryMobileProps): ReactNode {
   const { gold } = colors;
   const innerHeart = { x: -0.66 * halfSpan, y: 92, scale: 2 };
-  const innerStar = { x: 0.64 * halfSpan, y: 94, scale: 0.78, rotation: 8, ramp: gold };
+  const innerStar = { x: 0.64 * halfSpan, y: 99, scale: 0.78, rotation: 8, ramp: gold };
   const lowestStar = { x: -halfSpan, y: 486, scale: 1, rotation: -6, ramp: gold };
   const lowestHeart = { x: halfSpan, y: 496, scale: 3 };
   const stars = [

@@ -3,6 +3,7 @@ import { G, Path } from "react-native-svg";
 
 import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
 import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { RoundStroke } from "../RoundStroke";
 
 type FlourishProps = { placement: Placement; color: string };
 
@@ -14,12 +15,11 @@ const DIAMOND_PATH = "M0-16L9 0L0 16L-9 0Z";
 export function Flourish({ placement, color }: FlourishProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
-      <Path
+      <RoundStroke
         d={repeatPath(SCROLL_PATH, MIRRORED_PAIR)}
-        fill="none"
+
         stroke={color}
         strokeWidth={2.6}
-        strokeLinecap="round"
       />
       <Path d={DIAMOND_PATH} fill={color} />
     </G>

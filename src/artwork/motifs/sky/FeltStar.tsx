@@ -3,6 +3,7 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { formatTransform, type Placement } from "../../paths/placement";
+import { RoundStroke } from "../RoundStroke";
 
 type FeltStarProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
@@ -15,14 +16,13 @@ export function FeltStar({ placement, ramp, colors }: FeltStarProps): ReactNode 
     <G transform={formatTransform(placement)}>
       <Path d={STAR_PATH} fill={ramp.base} />
       <Path d={STAR_PATH} transform="translate(-2 -3) scale(0.88)" fill={ramp.light} />
-      <Path
+      <RoundStroke
         d={STAR_PATH}
         transform="translate(-1.5 -2) scale(0.66)"
-        fill="none"
+
         stroke={colors.white}
         strokeWidth={2.8}
         strokeDasharray="7 7"
-        strokeLinecap="round"
       />
     </G>
   );

@@ -20,7 +20,7 @@ export function StarField({
   dotColor,
   sparkleColor
 }: StarFieldProps): ReactNode {
-  const dots = scatterPlacements({ area, excludedRects, spacing: 52, seed: 5 });
+  const dots = scatterPlacements({ area, excludedRects, spacing: 60, seed: 5 });
   const sparkles = scatterPlacements({ area, excludedRects, spacing: 112, seed: 12 }).map(
     (placement) => ({ ...placement, rotation: 0 })
   );
