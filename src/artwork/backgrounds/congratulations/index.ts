@@ -1,10 +1,15 @@
+import { DecoToastBackdrop } from "./DecoToastBackdrop";
 import { GoldRimPhotoOverlay } from "./GoldRimPhotoOverlay";
 import { LaurelBackdrop } from "./LaurelBackdrop";
 import { MoonMobileBackdrop } from "./MoonMobileBackdrop";
 import { MoonMobilePhotoOverlay } from "./MoonMobilePhotoOverlay";
+import { NewHomeBackdrop } from "./NewHomeBackdrop";
+import { NewHomePhotoOverlay } from "./NewHomePhotoOverlay";
 import type { BackgroundArt } from "../../../types/artwork";
 
 export const congratulationsBackgrounds: Record<string, BackgroundArt> = {
   laurel: { Backdrop: LaurelBackdrop, PhotoOverlay: GoldRimPhotoOverlay },
-  "moon-mobile": { Backdrop: MoonMobileBackdrop, PhotoOverlay: MoonMobilePhotoOverlay }
+  "new-home": { Backdrop: NewHomeBackdrop, PhotoOverlay: NewHomePhotoOverlay },
+  "moon-mobile": { Backdrop: MoonMobileBackdrop, PhotoOverlay: MoonMobilePhotoOverlay },
+  "deco-toast": { Backdrop: DecoToastBackdrop, PhotoOverlay: GoldRimPhotoOverlay }
 };
