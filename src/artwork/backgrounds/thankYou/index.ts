@@ -1,3 +1,5 @@
+import { EucalyptusArchBackdrop } from "./EucalyptusArchBackdrop";
+import { EucalyptusArchPhotoOverlay } from "./EucalyptusArchPhotoOverlay";
 import { LemonBranchesBackdrop } from "./LemonBranchesBackdrop";
 import { LemonBranchesPhotoOverlay } from "./LemonBranchesPhotoOverlay";
 import { TeapotBackdrop } from "./TeapotBackdrop";
@@ -9,5 +11,6 @@ import type { BackgroundArt } from "../../../types/artwork";
 export const thankYouBackgrounds: Record<string, BackgroundArt> = {
   wildflowers: { Backdrop: WildflowersBackdrop, PhotoOverlay: WildflowersPhotoOverlay },
   "lemon-branches": { Backdrop: LemonBranchesBackdrop, PhotoOverlay: LemonBranchesPhotoOverlay },
-  teapot: { Backdrop: TeapotBackdrop, PhotoOverlay: TeapotPhotoOverlay }
+  teapot: { Backdrop: TeapotBackdrop, PhotoOverlay: TeapotPhotoOverlay },
+  "eucalyptus-arch": { Backdrop: EucalyptusArchBackdrop, PhotoOverlay: EucalyptusArchPhotoOverlay }
 };
