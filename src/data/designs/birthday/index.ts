@@ -1,5 +1,6 @@
 import { balloons } from "./balloons";
 import { layerCake } from "./layerCake";
+import { partyAnimals } from "./partyAnimals";
 import type { Design } from "../../../types/catalog";
 
-export const birthdayDesigns: readonly Design[] = [balloons, layerCake];
+export const birthdayDesigns: readonly Design[] = [balloons, layerCake, partyAnimals];

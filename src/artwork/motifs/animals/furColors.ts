@@ -1,0 +1,30 @@
+import type { ArtColors } from "../../../types/artwork";
+import { mixColors } from "../../artColors";
+import { getPartyRamps } from "../party/partyRamps";
+
+export type Species = "bear" | "fox" | "rabbit" | "cat";
+
+export type FurColors = { base: string; shade: string; light: string; blush: string };
+
+/** Returns natural fur colors for `species`, mixed from the palette. */
+export function getFurColors(species: Species, colors: ArtColors): FurColors {
+  const { gold, foliage, white, black } = colors;
+  const { berry } = getPartyRamps(colors);
+  const brown = mixColors(gold.deep, berry.deep, 0.35);
+  const createFur = (base: string, shadowColor: string): FurColors => ({
+    base,
+    shade: mixColors(base, shadowColor, 0.24),
+    light: mixColors(base, gold.pale, 0.85),
+    blush: colors.isDark ? berry.base : mixColors(berry.light, berry.pale, 0.15)
+  });
+  switch (species) {
+    case "bear":
+      return createFur(mixColors(brown, gold.light, 0.18), black);
+    case "fox":
+      return createFur(mixColors(gold.dark, berry.base, 0.42), berry.deep);
+    case "rabbit":
+      return createFur(white, brown);
+    case "cat":
+      return createFur(mixColors(mixColors(black, white, 0.6), foliage.light, 0.15), black);
+  }
+}
