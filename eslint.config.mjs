@@ -71,6 +71,8 @@ export default defineConfig(
       "@typescript-eslint/consistent-type-imports": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-non-null-assertion": "error",
+      // An async adapter method turns a synchronous native exception into a rejection.
+      "@typescript-eslint/require-await": "off",
       "@typescript-eslint/switch-exhaustiveness-check": "error"
     }
   },

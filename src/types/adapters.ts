@@ -74,8 +74,8 @@ export type EncodeImageOptions = {
 export type ImageEncoder = {
   /** Writes an upright copy without metadata, never enlarged, and resolves to its pixel size. */
   encodeImage: (options: EncodeImageOptions) => Promise<Size>;
-  /** Decodes the file at a small size without passing its bytes through JavaScript. */
-  canDecodeImage: (path: FilePath) => Promise<boolean>;
+  /** Rejects when the file cannot be decoded. Its bytes do not pass through JavaScript. */
+  readImageSize: (path: FilePath) => Promise<Size>;
 };
 
 export type DocumentPicker = {
@@ -85,16 +85,13 @@ export type DocumentPicker = {
 
 export type ArchiveEntry = { name: string; uncompressedSize: number; isDirectory: boolean };
 
+export type Extraction = { entryName: string; outputPath: FilePath };
+
 export type Archiver = {
   /** The contents of `directory` become the root of the archive. */
   zipDirectory: (directory: FilePath, outputPath: FilePath) => Promise<void>;
   listEntries: (archivePath: FilePath) => Promise<ArchiveEntry[]>;
-  /** Writes each entry to `<outputDirectory>/<entry name>`. */
-  extractEntries: (
-    archivePath: FilePath,
-    entryNames: string[],
-    outputDirectory: FilePath
-  ) => Promise<void>;
+  extractEntries: (archivePath: FilePath, extractions: Extraction[]) => Promise<void>;
 };
 
 export type CaptureOptions = { pixelSize: Size; format: ImageFormat; outputPath: FilePath };
@@ -105,7 +102,8 @@ export type ViewCapture = {
 };
 
 export type PdfRenderer = {
-  renderPdf: (page: PrintPage, outputPath: FilePath) => Promise<void>;
+  /** The content of each placement is a JPEG file. */
+  renderPdf: (page: PrintPage<FilePath>, outputPath: FilePath) => Promise<void>;
   /** Opens the system print dialog. Resolves also when the user cancels it. */
   printPdf: (path: FilePath) => Promise<void>;
 };

@@ -74,3 +74,6 @@ export type PhotoAsset = {
   mime: string;
   createdAt: string;
 };
+
+/** `photo` is the asset that `card.photoId` refers to. */
+export type CardWithPhoto = { card: Card; photo: PhotoAsset | null };

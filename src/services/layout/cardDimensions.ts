@@ -17,3 +17,8 @@ export function getCardSize(sizeKey: SizeKey): Size {
 export function getSafeArea({ width, height }: Size): Rect {
   return insetRect({ x: 0, y: 0, width, height }, SAFE_MARGIN);
 }
+
+/** Returns whole pixel dimensions with the aspect ratio of `cardSize`. */
+export function getPixelSize(cardSize: Size, pixelWidth: number): Size {
+  return { width: pixelWidth, height: Math.round((pixelWidth * cardSize.height) / cardSize.width) };
+}

@@ -1,0 +1,16 @@
+import { outputSizes } from "../../data/outputSizes";
+import type { CardWithPhoto } from "../../types/card";
+import type { OutputSize } from "../../types/catalog";
+import type { DeviceLocale } from "../../types/scene";
+import { buildScene } from "../layout/buildScene";
+import { getCutOffFields } from "../layout/getCutOffFields";
+
+/** Returns the first output size at which none of the card's text is cut off. */
+export function findFittingSize(
+  { card, photo }: CardWithPhoto,
+  locale: DeviceLocale
+): OutputSize | undefined {
+  return outputSizes.find(
+    ({ key }) => getCutOffFields(buildScene(card, key, locale, photo)).length === 0
+  );
+}
