@@ -3,6 +3,7 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { memoizeResult } from "../../paths/memoizeResult";
 import {
   createRadialPlacements,
   formatTransform,
@@ -31,23 +32,33 @@ function createPetalPlacements(startRotation: number): Placement[] {
   }));
 }
 
+const getPaths = memoizeResult(() => {
+  const frontPetals = createPetalPlacements(0);
+  const seedPath = buildCirclePath(0, -18, 1.9) + buildCirclePath(3, -9, 1.6);
+  return {
+    backPetals: repeatPath(PETAL_PATH, createPetalPlacements(180 / PETAL_COUNT)),
+    frontPetals: repeatPath(PETAL_PATH, frontPetals),
+    veins: repeatPath(PETAL_VEIN_PATH, frontPetals),
+    seeds: repeatPath(seedPath, createRadialPlacements(9))
+  };
+});
+
 /** A daisy head of radius 100, centered on the origin. Its disc is dark when `ramp` is `gold`. */
 export function Daisy({ placement, ramp, colors }: DaisyProps): ReactNode {
   const { gold, black } = colors;
   const hasDarkDisc = ramp === gold;
-  const frontPetals = createPetalPlacements(0);
-  const seedPath = buildCirclePath(0, -18, 1.9) + buildCirclePath(3, -9, 1.6);
+  const paths = getPaths();
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(PETAL_PATH, createPetalPlacements(180 / PETAL_COUNT))} fill={ramp.dark} />
-      <Path d={repeatPath(PETAL_PATH, frontPetals)} fill={mixColors(ramp.base, ramp.light, 0.4)} />
-      <Path d={repeatPath(PETAL_VEIN_PATH, frontPetals)} fill={ramp.dark} />
+      <Path d={paths.backPetals} fill={ramp.dark} />
+      <Path d={paths.frontPetals} fill={mixColors(ramp.base, ramp.light, 0.4)} />
+      <Path d={paths.veins} fill={ramp.dark} />
       <Path d={DISC_PATH} fill={hasDarkDisc ? black : gold.dark} />
       <Path
         d={DISC_HIGHLIGHT_PATH}
         fill={hasDarkDisc ? mixColors(black, gold.deep, 0.3) : gold.base}
       />
-      <Path d={repeatPath(seedPath, createRadialPlacements(9))} fill={gold.light} />
+      <Path d={paths.seeds} fill={gold.light} />
     </G>
   );
 }

@@ -3,6 +3,7 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { memoizeResult } from "../../paths/memoizeResult";
 import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
 
 type PeonyProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
@@ -23,8 +24,7 @@ function createFanPlacements(rotations: readonly number[], y: number, scale: num
   return rotations.map((rotation) => ({ x: 0, y, rotation, scale }));
 }
 
-/** A ruffled peony head of radius 100, centered on the origin and opening upward. */
-export function Peony({ placement, ramp, colors }: PeonyProps): ReactNode {
+const getPaths = memoizeResult(() => {
   const outerPetals = createFanPlacements([-154, -103, -50, 2, 53, 104, 156], 0, 1);
   const middlePetals = createFanPlacements([-128, -72, -25, 27, 74, 128, 180], -2, 0.78);
   const innerPetals = createFanPlacements([-48, 0, 48], 4, 0.62);
@@ -32,13 +32,25 @@ export function Peony({ placement, ramp, colors }: PeonyProps): ReactNode {
     ...createFanPlacements([-42, -25, -8, 9, 26, 43], 10, 1.15),
     ...createFanPlacements([-34, -15, 2, 19, 36], 16, 0.95)
   ];
+  return {
+    outerPetals: repeatPath(PETAL_PATH, outerPetals),
+    veins: repeatPath(PETAL_VEIN_PATH, outerPetals),
+    middlePetals: repeatPath(PETAL_PATH, middlePetals),
+    innerPetals: repeatPath(PETAL_PATH, innerPetals),
+    stamens: repeatPath(STAMEN_PATH, stamens)
+  };
+});
+
+/** A ruffled peony head of radius 100, centered on the origin and opening upward. */
+export function Peony({ placement, ramp, colors }: PeonyProps): ReactNode {
+  const paths = getPaths();
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(PETAL_PATH, outerPetals)} fill={mixColors(ramp.base, ramp.light, 0.3)} />
-      <Path d={repeatPath(PETAL_VEIN_PATH, outerPetals)} fill={ramp.pale} />
-      <Path d={repeatPath(PETAL_PATH, middlePetals)} fill={ramp.dark} />
-      <Path d={repeatPath(PETAL_PATH, innerPetals)} fill={ramp.deep} />
-      <Path d={repeatPath(STAMEN_PATH, stamens)} fill={colors.gold.light} />
+      <Path d={paths.outerPetals} fill={mixColors(ramp.base, ramp.light, 0.3)} />
+      <Path d={paths.veins} fill={ramp.pale} />
+      <Path d={paths.middlePetals} fill={ramp.dark} />
+      <Path d={paths.innerPetals} fill={ramp.deep} />
+      <Path d={paths.stamens} fill={colors.gold.light} />
       <Path d={SIDE_CUP_PATH} fill={mixColors(ramp.base, ramp.light, 0.6)} />
       <Path d={FRONT_CUP_PATH} fill={mixColors(ramp.light, ramp.pale, 0.4)} />
       <Path d={CUP_VEIN_PATH} fill={ramp.dark} fillOpacity={0.55} />

@@ -3,6 +3,7 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { memoizeResult } from "../../paths/memoizeResult";
 import {
   createRadialPlacements,
   formatTransform,
@@ -24,6 +25,7 @@ const FRONT_RIM_PATH =
 const FRONT_CREASE_PATH =
   "M-10 92Q-34 78-42 54Q-30 76-6 90ZM-4 92Q-20 74-22 52Q-16 74 0 92ZM2 92Q10 74 8 55Q15 74 6 92ZM8 91Q30 76 37 52Q34 80 12 92Z";
 const BLOTCH_PATH = "M0 0L-12-30L-10-44L-5-37L0-50L5-37L11-43L12-30Z";
+const CAPSULE_RAY_PATH = "M0 0Q-4-9 0-14Q4-9 0 0Z";
 const BACK_PETALS: Placement[] = [
   { x: 0, y: 0, rotation: -36 },
   { x: 0, y: 0, rotation: 42, scale: 0.95 }
@@ -33,28 +35,30 @@ const SIDE_PETALS: Placement[] = [
   { x: 0, y: 0, rotation: 114 }
 ];
 
-/** A cupped poppy head of radius 100, centered on the origin. */
-export function Poppy({ placement, ramp, colors }: PoppyProps): ReactNode {
+const getPaths = memoizeResult(() => {
   const stamens = createRadialPlacements(9);
   const antherPath = buildCirclePath(0, -33, 2.7) + buildCirclePath(9, -25, 2.2);
+  return {
+    backPetals: repeatPath(PETAL_PATH, BACK_PETALS),
+    sidePetals: repeatPath(PETAL_PATH, SIDE_PETALS),
+    creases: repeatPath(CREASE_PATH, [...BACK_PETALS, ...SIDE_PETALS]),
+    blotch: repeatPath(BLOTCH_PATH, stamens),
+    anthersAndCapsule: repeatPath(antherPath, stamens) + buildCirclePath(0, 0, 16),
+    capsuleRays: repeatPath(CAPSULE_RAY_PATH, createRadialPlacements(7))
+  };
+});
+
+/** A cupped poppy head of radius 100, centered on the origin. */
+export function Poppy({ placement, ramp, colors }: PoppyProps): ReactNode {
+  const paths = getPaths();
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(PETAL_PATH, BACK_PETALS)} fill={ramp.dark} />
-      <Path d={repeatPath(PETAL_PATH, SIDE_PETALS)} fill={ramp.base} />
-      <Path
-        d={repeatPath(CREASE_PATH, [...BACK_PETALS, ...SIDE_PETALS])}
-        fill={ramp.deep}
-        fillOpacity={0.55}
-      />
-      <Path d={repeatPath(BLOTCH_PATH, stamens)} fill={colors.black} />
-      <Path
-        d={repeatPath(antherPath, stamens) + buildCirclePath(0, 0, 16)}
-        fill={colors.gold.pale}
-      />
-      <Path
-        d={repeatPath("M0 0Q-4-9 0-14Q4-9 0 0Z", createRadialPlacements(7))}
-        fill={colors.foliage.base}
-      />
+      <Path d={paths.backPetals} fill={ramp.dark} />
+      <Path d={paths.sidePetals} fill={ramp.base} />
+      <Path d={paths.creases} fill={ramp.deep} fillOpacity={0.55} />
+      <Path d={paths.blotch} fill={colors.black} />
+      <Path d={paths.anthersAndCapsule} fill={colors.gold.pale} />
+      <Path d={paths.capsuleRays} fill={colors.foliage.base} />
       <Path d={FRONT_PETAL_PATH} fill={mixColors(ramp.base, ramp.light, 0.4)} />
       <Path d={FRONT_RIM_PATH + FRONT_CREASE_PATH} fill={ramp.light} />
     </G>
