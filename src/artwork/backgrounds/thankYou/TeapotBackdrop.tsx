@@ -3,8 +3,10 @@ import { G, Path } from "react-native-svg";
 
 import { TeaSet } from "./TeaSet";
 import { getTeaSetLayout } from "./teaSetLayout";
+import { CARD_WIDTH } from "../../../services/layout/cardDimensions";
 import type { BackdropProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { createLinearPlacements } from "../../paths/linearPlacements";
 import {
   createRadialPlacements,
   formatTransform,
@@ -20,7 +22,8 @@ const FRONT_EDGE_Y = 100;
 
 /** Returns `count` placements evenly spread over the card's width. */
 function createRow(count: number, y: number): Placement[] {
-  return Array.from({ length: count }, (_, index) => ({ x: (1000 * (index + 0.5)) / count, y }));
+  const spacing = CARD_WIDTH / count;
+  return createLinearPlacements(count, { x: spacing / 2, y }, { x: spacing, y: 0 });
 }
 
 /** A lace valance, wall tiles and a gingham tablecloth. With a photo, the overlay draws the tea set. */

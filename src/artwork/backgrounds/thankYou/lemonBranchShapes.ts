@@ -48,7 +48,7 @@ export const TOP_LEFT_BRANCH: LemonBranchShape = {
   buds: [
     { x: 630, y: 65, rotation: 140, scale: 0.9 },
     { x: 190, y: 90, rotation: 150, scale: 1 },
-    { x: 64, y: 548, rotation: 150, scale: 1.1 }
+    { x: 64, y: 548, rotation: 200, scale: 1.1 }
   ],
   blossoms: [
     { x: 196, y: 58, rotation: 10, scale: 0.56 },

@@ -37,11 +37,12 @@ const BUD_CLUSTER: Placement[] = [
 export function LemonBranch({ placement, shape, colors }: LemonBranchProps): ReactNode {
   const { foliage, gold, petal } = colors;
   const stemColor = mixColors(foliage.deep, gold.deep, 0.5);
+  const distantColor = colors.isDark ? mixColors(foliage.deep, colors.black, 0.25) : foliage.faint;
   const backRamp = {
     ...foliage,
-    light: foliage.faint,
-    base: mixColors(foliage.faint, foliage.base, 0.3),
-    dark: mixColors(foliage.faint, foliage.base, 0.44)
+    light: distantColor,
+    base: mixColors(distantColor, foliage.base, 0.3),
+    dark: mixColors(distantColor, foliage.base, 0.44)
   };
   const frontRamp = {
     ...foliage,
