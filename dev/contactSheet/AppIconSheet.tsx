@@ -29,12 +29,12 @@ function WrenSilhouette({ size }: { size: number }): ReactNode {
         <Rect x={-100} y={-100} width={200} height={200} fill="white" />
         <Path d={WREN_EYE_PATH + WREN_EYEBROW_PATH + WREN_TAIL_BARS_PATH} stroke="black" />
         <RoundStroke d={WREN_WING_PATH} stroke="black" strokeWidth={7} />
-        <Path d={WREN_WING_PATH} fill="white" />
       </Mask>
       <G mask={`url(#${maskId})`}>
-        <Path d={WREN_OUTLINE_PATH + WREN_BEAK_PATH + WREN_WING_PATH} />
+        <Path d={WREN_OUTLINE_PATH + WREN_BEAK_PATH} />
         <RoundStroke d={WREN_LEGS_PATH} stroke="black" strokeWidth={5} />
       </G>
+      <Path d={WREN_WING_PATH} />
     </Svg>
   );
 }
