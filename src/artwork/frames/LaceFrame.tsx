@@ -33,6 +33,8 @@ export function LaceFrame({ colors, ...cardSize }: FrameArtProps): ReactNode {
   );
   const ramp = colors.primary;
   const threadColor = colors.isDark ? ramp.dark : ramp.light;
+  const doilyCenterPath = buildCirclePath(0, 0, 36);
+  const beadRingPath = buildCirclePath(0, 0, 25);
   return (
     <>
       <Path d={repeatPath(PICOT_EDGE_PATH, scallops)} fill={threadColor} />
@@ -52,9 +54,9 @@ export function LaceFrame({ colors, ...cardSize }: FrameArtProps): ReactNode {
         strokeWidth={4}
       />
       <Path d={repeatPath(DOILY_EYELETS_PATH, doilyScallops)} fill={threadColor} />
-      <Path d={repeatPath(buildCirclePath(0, 0, 36), corners)} fill={threadColor} />
+      <Path d={repeatPath(doilyCenterPath, corners)} fill={threadColor} />
       <RoundStroke
-        d={repeatPath(buildCirclePath(0, 0, 25), corners)}
+        d={repeatPath(beadRingPath, corners)}
         stroke={colors.white}
         strokeWidth={4}
         strokeDasharray="0.1 9.7"

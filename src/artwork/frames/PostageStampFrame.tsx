@@ -16,9 +16,9 @@ const CORNER_FILLET_PATH = "M0 0H24Q4 4 0 24Z";
 const WAVE_PATH = "M-300 0Q-275-14-250 0T-200 0T-150 0T-100 0T-50 0T0 0";
 
 const WAVE_PLACEMENTS = [
-  { x: 0, y: 28 },
-  { x: 0, y: 42 },
-  { x: 0, y: 56 }
+  { x: 0, y: 26 },
+  { x: 0, y: 39 },
+  { x: 0, y: 52 }
 ];
 
 /** A perforated stamp on a colored ground, with cancellation waves at the top right. */
@@ -29,22 +29,23 @@ export function PostageStampFrame({ colors, ...cardSize }: FrameArtProps): React
     repeatLength: 38
   });
   const ramp = colors.primary;
+  const inkColor = colors.isDark ? ramp.deep : ramp.base;
   return (
     <>
-      <FrameMat cardSize={cardSize} thickness={62} color={colors.white} />
-      <FrameMat cardSize={cardSize} thickness={17} color={ramp.base} />
+      <FrameMat cardSize={cardSize} thickness={60} color={colors.white} />
+      <FrameMat cardSize={cardSize} thickness={17} color={inkColor} />
       <Path
         d={repeatPath(buildCirclePath(0, 0, 11.5), [
           ...perforations,
           ...createCornerPlacements(cardSize, 17)
         ])}
-        fill={ramp.base}
+        fill={inkColor}
       />
-      <RoundStroke d={buildInsetOutlinePath(cardSize, 53)} stroke={ramp.light} strokeWidth={2} />
-      <RoundStroke d={buildInsetOutlinePath(cardSize, 62)} stroke={ramp.base} strokeWidth={5} />
+      <RoundStroke d={buildInsetOutlinePath(cardSize, 51)} stroke={ramp.light} strokeWidth={2} />
+      <RoundStroke d={buildInsetOutlinePath(cardSize, 60)} stroke={inkColor} strokeWidth={5} />
       <Path
-        d={repeatPath(CORNER_FILLET_PATH, createCornerPlacements(cardSize, 62))}
-        fill={ramp.base}
+        d={repeatPath(CORNER_FILLET_PATH, createCornerPlacements(cardSize, 60))}
+        fill={inkColor}
       />
       <G transform={formatTransform({ x: cardSize.width, y: 0 })}>
         <RoundStroke

@@ -24,6 +24,9 @@ export function StitchedFrame({ colors, ...cardSize }: FrameArtProps): ReactNode
   const teeth = createEdgePlacements(cardSize, { inset: 50, cornerLength: 50, repeatLength: 52 });
   const buttons = createCornerPlacements(cardSize, 39);
   const ramp = colors.secondary;
+  const buttonRimPath = buildCirclePath(0, 0, 32);
+  const buttonFacePath = buildCirclePath(0, 0, 25);
+  const buttonHolesPath = repeatPath(buildCirclePath(8, 8, 4.5), createRadialPlacements(4));
   return (
     <>
       <Path d={repeatPath(TEETH_PATH, teeth)} fill={ramp.dark} />
@@ -43,17 +46,14 @@ export function StitchedFrame({ colors, ...cardSize }: FrameArtProps): ReactNode
         stroke={colors.gold.light}
         strokeWidth={4.5}
       />
-      <Path d={repeatPath(buildCirclePath(0, 0, 32), buttons)} fill={colors.gold.dark} />
+      <Path d={repeatPath(buttonRimPath, buttons)} fill={colors.gold.dark} />
       <Path
-        d={repeatPath(buildCirclePath(0, 0, 25), buttons)}
+        d={repeatPath(buttonFacePath, buttons)}
         fill={colors.gold.base}
         stroke={colors.gold.light}
         strokeWidth={4}
       />
-      <Path
-        d={repeatPath(repeatPath(buildCirclePath(8, 8, 4.5), createRadialPlacements(4)), buttons)}
-        fill={colors.gold.deep}
-      />
+      <Path d={repeatPath(buttonHolesPath, buttons)} fill={colors.gold.deep} />
       <RoundStroke
         d={repeatPath(BUTTON_THREAD_PATH, buttons)}
         stroke={colors.white}

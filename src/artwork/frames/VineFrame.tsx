@@ -32,6 +32,8 @@ export function VineFrame({ colors, ...cardSize }: FrameArtProps): ReactNode {
     ...corner,
     scale: 0.33
   }));
+  const outerBerryPath = buildCirclePath(-50, -19, 6);
+  const innerBerryPath = buildCirclePath(14, 19, 6);
   return (
     <>
       <FrameMat cardSize={cardSize} thickness={63} color={colors.backgroundTint} />
@@ -53,8 +55,8 @@ export function VineFrame({ colors, ...cardSize }: FrameArtProps): ReactNode {
         d={repeatPath(repeatPath(LEAF_HALF_PATH, LEAF_PLACEMENTS), waves)}
         fill={colors.foliage.light}
       />
-      <Path d={repeatPath(buildCirclePath(-50, -19, 6), waves)} fill={colors.petal.light} />
-      <Path d={repeatPath(buildCirclePath(14, 19, 6), waves)} fill={colors.gold.base} />
+      <Path d={repeatPath(outerBerryPath, waves)} fill={colors.petal.light} />
+      <Path d={repeatPath(innerBerryPath, waves)} fill={colors.gold.base} />
       <Blossoms
         placements={blossoms}
         ramp={colors.isDark ? colors.petal : createLightRamp(colors.petal)}

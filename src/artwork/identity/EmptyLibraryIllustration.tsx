@@ -48,7 +48,7 @@ export function EmptyLibraryIllustration({ size }: { size: number }): ReactNode 
   return (
     <IllustrationSvg size={size} sparkles={SPARKLE_PLACEMENTS}>
       <Path d={OPEN_FLAP_PATH} fill={brand.secondary.dark} />
-      <Path d={LINER_PATH} fill={brand.accent.pale} />
+      <Path d={LINER_PATH} fill={brand.secondary.pale} />
       <Sprigs placements={SPRIG_PLACEMENTS} ramp={createLightRamp(peony.foliage)} />
       <RoundStroke d={STEMS_PATH} stroke={peony.foliage.dark} strokeWidth={5} />
       <Leaves placements={LEAF_PLACEMENTS} ramp={peony.foliage} />

@@ -1,28 +1,34 @@
 import type { ReactNode } from "react";
-import { G, Path } from "react-native-svg";
+import { G, Path, Rect } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { formatTransform, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement, repeatPath } from "../../paths/placement";
 import { RoundStroke } from "../RoundStroke";
 
 type MacaronProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
 const SHELLS_PATH =
-  "M-50-40C-50-58-26-63 0-63C26-63 50-58 50-40ZM-50-20H50C50-3 26 0 0 0C-26 0-50-3-50-20Z";
+  "M-68-10C-70-28-40-32 0-32C40-32 70-28 68-10ZM-68 10C-70 28-40 32 0 32C40 32 70 28 68 10Z";
+const RUFFLE_PATH = "M-66 0Q-60 3-55 0T-44 0T-33 0T-22 0T-11 0T0 0T11 0T22 0T33 0T44 0T55 0T66 0";
+const HIGHLIGHT_PATH = "M-52-20Q-40-26-14-26";
 
-/** A macaron in side view, 100 wide and 63 tall. The origin is the center of its base. */
+const RUFFLE_PLACEMENTS = [
+  { x: 0, y: -9 },
+  { x: 0, y: 9 }
+];
+
+/** A macaron in side view, 140 wide and 64 tall, centered on the origin. */
 export function Macaron({ placement, ramp, colors }: MacaronProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
-      <RoundStroke d="M-39-30H39" stroke={colors.white} strokeWidth={16} />
+      <Rect x={-64} y={-8} width={128} height={16} rx={8} fill={colors.white} />
       <Path d={SHELLS_PATH} fill={ramp.base} />
       <RoundStroke
-        d="M-46-39H47M-46-21H47"
+        d={repeatPath(RUFFLE_PATH, RUFFLE_PLACEMENTS)}
         stroke={ramp.dark}
-        strokeWidth={8}
-        strokeDasharray="1 6"
+        strokeWidth={6}
       />
-      <RoundStroke d="M-36-50Q-26-57-8-57" stroke={ramp.pale} strokeWidth={3.5} />
+      <RoundStroke d={HIGHLIGHT_PATH} stroke={ramp.light} strokeWidth={4.5} />
     </G>
   );
 }

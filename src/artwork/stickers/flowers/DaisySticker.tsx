@@ -9,8 +9,8 @@ import { RoundStroke } from "../../motifs/RoundStroke";
 const STEM_PATH = "M-2-20Q12 40 8 93";
 
 const LEAF_PLACEMENTS = [
-  { x: 8, y: 84, scale: 0.8, rotation: 62 },
-  { x: 8, y: 90, scale: 0.72, rotation: -76 }
+  { x: 8, y: 82, scale: 0.8, rotation: 62 },
+  { x: 8, y: 86, scale: 0.72, rotation: -72 }
 ];
 
 export function DaisySticker({ colors }: StickerArtProps): ReactNode {
@@ -19,7 +19,7 @@ export function DaisySticker({ colors }: StickerArtProps): ReactNode {
       <RoundStroke d={STEM_PATH} stroke={colors.foliage.dark} strokeWidth={6} />
       <Leaves placements={LEAF_PLACEMENTS} ramp={colors.foliage} />
       <Daisy
-        placement={{ x: -2, y: -26, scale: 0.7 }}
+        placement={{ x: -2, y: -25, scale: 0.66 }}
         ramp={createLightRamp(colors.petal)}
         colors={colors}
       />

@@ -16,6 +16,8 @@ const LEAF_PLACEMENTS = [
 ];
 
 export function SunflowerSticker({ colors }: StickerArtProps): ReactNode {
+  const outerSeedPath = buildCirclePath(0, -32, 2.4);
+  const innerSeedsPath = buildCirclePath(0, -15, 2) + buildCirclePath(3, -6, 1.5);
   return (
     <>
       <Leaves placements={LEAF_PLACEMENTS} ramp={colors.foliage} />
@@ -28,17 +30,8 @@ export function SunflowerSticker({ colors }: StickerArtProps): ReactNode {
         />
         <Circle r={40} fill={mixColors(colors.black, colors.gold.deep, 0.4)} />
         <Circle r={23} fill={colors.black} />
-        <Path
-          d={repeatPath(buildCirclePath(0, -32, 2.4), createRadialPlacements(18))}
-          fill={colors.gold.light}
-        />
-        <Path
-          d={repeatPath(
-            buildCirclePath(0, -15, 2) + buildCirclePath(3, -6, 1.5),
-            createRadialPlacements(8)
-          )}
-          fill={colors.gold.dark}
-        />
+        <Path d={repeatPath(outerSeedPath, createRadialPlacements(18))} fill={colors.gold.light} />
+        <Path d={repeatPath(innerSeedsPath, createRadialPlacements(8))} fill={colors.gold.dark} />
       </G>
     </>
   );

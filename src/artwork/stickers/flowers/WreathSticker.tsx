@@ -25,15 +25,13 @@ export function WreathSticker({ colors }: StickerArtProps): ReactNode {
   }));
   const createLeafPlacements = (angle: number, scale: number): Placement[] =>
     stemNodes.map((node) => ({ ...node, rotation: node.rotation + angle, scale }));
+  const berryPath = buildCirclePath(-66, -14, 5);
   return (
     <>
       <Circle r={RADIUS} fill="none" stroke={colors.foliage.dark} strokeWidth={4} />
       <Leaves placements={createLeafPlacements(46, 0.4)} ramp={createLightRamp(colors.foliage)} />
       <Leaves placements={createLeafPlacements(-22, 0.52)} ramp={colors.foliage} />
-      <Path
-        d={repeatPath(buildCirclePath(-66, -14, 5), createRadialPlacements(11))}
-        fill={colors.gold.base}
-      />
+      <Path d={repeatPath(berryPath, createRadialPlacements(11))} fill={colors.gold.base} />
       <Blossoms placements={BLOSSOM_PLACEMENTS} ramp={colors.gold} colors={colors} />
       <Rose placement={{ x: 0, y: 60, scale: 0.35 }} ramp={colors.petal} />
     </>

@@ -3,6 +3,7 @@ import { Circle, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { getRedRamp } from "../../motifs/redRamp";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { repeatPath } from "../../paths/placement";
 import { buildCirclePath } from "../../paths/shapes";
@@ -45,7 +46,7 @@ export function BeeSticker({ colors }: StickerArtProps): ReactNode {
       <Path d={BODY_SHADE_PATH} fill={colors.gold.dark} />
       <Path d={STRIPES_PATH} fill={mixColors(colors.black, colors.gold.deep, 0.25)} />
       <RoundStroke d={HIGHLIGHT_PATH} stroke={colors.gold.pale} strokeWidth={5} />
-      <Circle cx={-36} cy={38} r={9} fill={colors.petal.light} />
+      <Circle cx={-36} cy={38} r={9} fill={getRedRamp(colors).light} />
       <Circle cx={-50} cy={20} r={6.5} fill={colors.black} />
       <Circle cx={-52} cy={18} r={2} fill={colors.white} />
       <RoundStroke d={SMILE_PATH} stroke={colors.black} strokeWidth={3} />

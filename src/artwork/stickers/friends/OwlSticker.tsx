@@ -37,6 +37,8 @@ const EYE_GLINT_PLACEMENTS = [
 ];
 
 export function OwlSticker({ colors }: StickerArtProps): ReactNode {
+  const eyePath = buildCirclePath(26, -33, 19);
+  const pupilPath = buildCirclePath(24, -33, 11.5);
   return (
     <>
       <RoundStroke d={BRANCH_PATH} stroke={colors.gold.deep} strokeWidth={8} />
@@ -50,8 +52,8 @@ export function OwlSticker({ colors }: StickerArtProps): ReactNode {
       />
       <Path d={repeatPath(WING_PATH, MIRRORED_PAIR)} fill={colors.petal.deep} />
       <Path d={FACE_PATH} fill={colors.gold.pale} />
-      <Path d={repeatPath(buildCirclePath(26, -33, 19), MIRRORED_PAIR)} fill={colors.white} />
-      <Path d={repeatPath(buildCirclePath(24, -33, 11.5), MIRRORED_PAIR)} fill={colors.black} />
+      <Path d={repeatPath(eyePath, MIRRORED_PAIR)} fill={colors.white} />
+      <Path d={repeatPath(pupilPath, MIRRORED_PAIR)} fill={colors.black} />
       <Path d={repeatPath(buildCirclePath(0, 0, 3.6), EYE_GLINT_PLACEMENTS)} fill={colors.white} />
       <Path d={BEAK_PATH} fill={colors.gold.dark} />
       <RoundStroke

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
+import { mixColors } from "../../artColors";
+import { getRedRamp } from "../../motifs/redRamp";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { repeatPath } from "../../paths/placement";
 import { buildCirclePath } from "../../paths/shapes";
@@ -26,16 +28,16 @@ export function WhaleSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
       <Path d={SPOUT_PATH} fill={colors.foliage.light} />
-      <Path d={BODY_PATH} fill={colors.foliage.base} />
+      <Path d={BODY_PATH} fill={mixColors(colors.foliage.base, colors.foliage.light, 0.45)} />
       <Path d={BELLY_PATH} fill={colors.foliage.pale} />
       <RoundStroke d={BELLY_GROOVES_PATH} stroke={colors.foliage.light} strokeWidth={2.5} />
       <Path d={FLIPPER_PATH} fill={colors.foliage.dark} />
-      <RoundStroke d={BACK_HIGHLIGHT_PATH} stroke={colors.foliage.light} strokeWidth={6} />
+      <RoundStroke d={BACK_HIGHLIGHT_PATH} stroke={colors.foliage.pale} strokeWidth={6} />
       <Path
         d={repeatPath(buildCirclePath(0, 0, 3.5), SPOT_PLACEMENTS)}
-        fill={colors.foliage.light}
+        fill={colors.foliage.pale}
       />
-      <Circle cx={-34} cy={32} r={8} fill={colors.petal.light} />
+      <Circle cx={-34} cy={32} r={8} fill={getRedRamp(colors).light} />
       <Circle cx={-46} cy={18} r={6} fill={colors.black} />
       <Circle cx={-48} cy={16} r={2} fill={colors.white} />
       <RoundStroke d={SMILE_PATH} stroke={colors.black} strokeWidth={3} />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
+import { getRedRamp } from "../../motifs/redRamp";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { repeatPath } from "../../paths/placement";
 import { HEART_PATH } from "../../paths/shapes";
@@ -22,14 +23,15 @@ const SMALL_HEART_PLACEMENTS = [
 ];
 
 export function KissSticker({ colors }: StickerArtProps): ReactNode {
+  const ramp = getRedRamp(colors);
   return (
     <>
       <G transform="translate(0 14) rotate(-12)">
-        <Path d={MOUTH_PATH} fill={colors.petal.deep} />
-        <Path d={UPPER_LIP_PATH} fill={colors.petal.dark} />
-        <Path d={LOWER_LIP_PATH} fill={colors.petal.base} />
-        <RoundStroke d={CREASES_PATH} stroke={colors.petal.dark} strokeWidth={2.5} />
-        <Path d={GLOSS_PATH} fill={colors.petal.light} />
+        <Path d={MOUTH_PATH} fill={ramp.deep} />
+        <Path d={UPPER_LIP_PATH} fill={ramp.dark} />
+        <Path d={LOWER_LIP_PATH} fill={ramp.base} />
+        <RoundStroke d={CREASES_PATH} stroke={ramp.dark} strokeWidth={2.5} />
+        <Path d={GLOSS_PATH} fill={ramp.light} />
       </G>
       <Path d={repeatPath(HEART_PATH, SMALL_HEART_PLACEMENTS)} fill={colors.gold.base} />
     </>

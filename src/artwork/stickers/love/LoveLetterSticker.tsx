@@ -12,6 +12,7 @@ const SIDE_FLAPS_PATH = "M-80-14L0 36L80-14V76Q80 84 72 84H-72Q-80 84-80 76Z";
 const BOTTOM_FLAP_PATH = "M-78 81L-8 24Q0 18 8 24L78 81Q76 84 72 84H-72Q-76 84-78 81Z";
 
 export function LoveLetterSticker({ colors }: StickerArtProps): ReactNode {
+  const sealLobePath = buildCirclePath(0, 12, 9);
   return (
     <G transform="rotate(-8)">
       <Path d={OPEN_FLAP_PATH} fill={colors.petal.dark} />
@@ -21,7 +22,7 @@ export function LoveLetterSticker({ colors }: StickerArtProps): ReactNode {
         width={120}
         height={140}
         rx={6}
-        fill={colors.gold.pale}
+        fill={colors.white}
         stroke={colors.gold.light}
         strokeWidth={3}
       />
@@ -30,7 +31,7 @@ export function LoveLetterSticker({ colors }: StickerArtProps): ReactNode {
       <Path d={SIDE_FLAPS_PATH} fill={colors.petal.base} />
       <Path d={BOTTOM_FLAP_PATH} fill={colors.petal.light} />
       <Path
-        d={repeatPath(buildCirclePath(0, 12, 9), createRadialPlacements(9))}
+        d={repeatPath(sealLobePath, createRadialPlacements(9))}
         fill={colors.gold.base}
         transform="translate(0 40)"
       />

@@ -38,7 +38,7 @@ const GLINT_PLACEMENTS = [
 
 export function CrownSticker({ colors }: StickerArtProps): ReactNode {
   return (
-    <G transform="rotate(-8)">
+    <G transform="translate(4 0) rotate(-8)">
       <Path d={BACK_POINTS_PATH} fill={colors.gold.deep} />
       <Path d={BODY_PATH} fill={colors.gold.base} />
       <Path d={BODY_HIGHLIGHT_PATH} fill={colors.gold.light} />

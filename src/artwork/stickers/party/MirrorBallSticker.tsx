@@ -19,12 +19,12 @@ export function MirrorBallSticker({ colors }: StickerArtProps): ReactNode {
       <RoundStroke d={CORD_PATH} stroke={colors.gold.dark} strokeWidth={4} />
       <MirrorBall
         placement={{ x: 0, y: 14, scale: 0.79 }}
-        ramp={colors.foliage}
+        ramp={colors.gold}
         reflectionRamp={colors.petal}
         colors={colors}
         rowCount={9}
       />
-      <Glints placements={GLINT_PLACEMENTS} color={colors.gold.base} />
+      <Glints placements={GLINT_PLACEMENTS} color={colors.petal.base} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
+import { getRedRamp } from "../../motifs/redRamp";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { repeatPath } from "../../paths/placement";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
@@ -30,6 +31,7 @@ const GLINT_PLACEMENTS = [
 ];
 
 export function IceCreamSticker({ colors }: StickerArtProps): ReactNode {
+  const ramp = getRedRamp(colors);
   return (
     <>
       <G transform="rotate(14)">
@@ -42,9 +44,9 @@ export function IceCreamSticker({ colors }: StickerArtProps): ReactNode {
         />
         <Path d={LOWER_SCOOP_PATH} fill={colors.foliage.light} />
         <Path d={LOWER_SCOOP_SHADE_PATH} fill={colors.foliage.base} />
-        <Path d={UPPER_SCOOP_PATH} fill={colors.petal.light} />
-        <Path d={UPPER_SCOOP_SHADE_PATH} fill={colors.petal.base} />
-        <RoundStroke d={SCOOP_HIGHLIGHT_PATH} stroke={colors.petal.pale} strokeWidth={6} />
+        <Path d={UPPER_SCOOP_PATH} fill={ramp.light} />
+        <Path d={UPPER_SCOOP_SHADE_PATH} fill={ramp.base} />
+        <RoundStroke d={SCOOP_HIGHLIGHT_PATH} stroke={ramp.pale} strokeWidth={6} />
         <RoundStroke d={SPRINKLES_PATH} stroke={colors.white} strokeWidth={3.6} />
         <Path
           d={repeatPath(buildCirclePath(0, 0, 3), CHOCOLATE_CHIP_PLACEMENTS)}
