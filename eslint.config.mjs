@@ -23,6 +23,7 @@ const userInterfaceImports = {
 };
 const navigationAndStorageImports = {
   regex: "^@react-navigation/|/(screens|navigation|services/database)/",
+  allowTypeImports: true,
   message: "Components take props; they neither navigate nor store."
 };
 const serviceImports = {

@@ -19,9 +19,15 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    locale: "en-US"
+    locale: "en-US",
+    actionTimeout: 30_000,
+    contextOptions: { reducedMotion: "reduce" }
   },
   webServer: appUrl
     ? undefined
-    : { command: "sirv dev/dist --host 127.0.0.1 --port 8090 --quiet", url: BUILD_URL }
+    : {
+        command: "sirv dev/dist --host 127.0.0.1 --port 8090 --quiet",
+        cwd: __dirname,
+        url: BUILD_URL
+      }
 });

@@ -20,6 +20,8 @@ export const colors = {
   errorBackground: "#F6E1DF",
   errorBorder: "#E9C3C0",
   paper: "#FFFFFF",
+  /** Shows on every card palette. */
+  snapGuide: "#E0409A",
   scrim: "rgba(28, 40, 66, 0.48)"
 } as const;
 
@@ -27,11 +29,24 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radii = { card: 4, sm: 8, md: 12, lg: 16, xl: 20, pill: 999 } as const;
 
-export const sizes = {
-  touchTarget: 44,
-  button: 48,
-  /** Forms, sheets and lists stop growing at this width on a tablet. */
-  maxContentWidth: 600
+export const sizes = { touchTarget: 44, button: 48 } as const;
+
+/** Keeps forms, sheets and lists at a readable width on a tablet. */
+export const contentColumn = { width: "100%", maxWidth: 600, alignSelf: "center" } as const;
+
+export const selectedControl = {
+  borderColor: colors.focus,
+  backgroundColor: colors.selection
+} as const;
+
+/** Outlines an element of the card. The white ring keeps it visible on dark palettes. */
+export const selectionOutline = {
+  borderWidth: 1.5,
+  borderColor: colors.focus,
+  borderRadius: radii.card,
+  outlineWidth: 1,
+  outlineStyle: "solid",
+  outlineColor: "rgba(255, 255, 255, 0.8)"
 } as const;
 
 export const typography = {
@@ -46,6 +61,8 @@ export const typography = {
   bodyStrong: { fontFamily: "Nunito-Bold", fontSize: 16, lineHeight: 22 },
   label: { fontFamily: "Nunito-Bold", fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: "Nunito-SemiBold", fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: "Nunito-SemiBold", fontSize: 11, lineHeight: 14 },
+  quotation: { fontFamily: "Lora-Regular", fontSize: 16, lineHeight: 24 },
   overline: {
     fontFamily: "Nunito-Black",
     fontSize: 11,

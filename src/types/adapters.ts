@@ -108,9 +108,12 @@ export type PdfRenderer = {
   printPdf: (path: FilePath) => Promise<void>;
 };
 
+export type SettingKey =
+  "editorSafeMargin" | "previewSafeMargin" | "lastBackupAt" | "photoPickerCardId";
+
 export type SettingsStore = {
-  getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
+  getItem: (key: SettingKey) => Promise<string | null>;
+  setItem: (key: SettingKey, value: string) => Promise<void>;
 };
 
 /** The picker is open for as long as it is mounted. Dates are in the device's time zone. */

@@ -111,3 +111,12 @@ export type StickerGroup = { id: string; name: string };
 
 /** `id` is also the key of the drawing in src/artwork/stickers. */
 export type Sticker = { id: string; name: string; groupId: string };
+
+export type MessageTone = "warm" | "playful" | "short";
+
+/** A tone that does not suit the occasion has no messages. */
+export type Occasion = {
+  id: string;
+  name: string;
+  messages: Record<MessageTone, readonly string[]>;
+};

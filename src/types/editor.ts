@@ -7,6 +7,8 @@ export type EditorTab = "text" | "event" | "photo" | "style" | "decor" | "size";
 
 export type DecorSection = "stickers" | "frames" | "arrange";
 
+export type EditorSheetName = "rename" | "ideas" | "recipients" | "date" | "time";
+
 export type Selection =
   { kind: "text"; field: SlotField } | { kind: "photo" } | { kind: "sticker"; placementId: string };
 

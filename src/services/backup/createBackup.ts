@@ -8,16 +8,17 @@ import {
   MAX_MANIFEST_BYTES,
   type BackupManifest
 } from "./backupFormat";
+import { countContents } from "./describeContents";
 import { APP_VERSION } from "../../data/appVersion";
 import type { Card, PhotoAsset } from "../../types/card";
 import type { FilePath, OutputFile } from "../../types/files";
+import type { LibraryCounts } from "../database/cardRepository";
 import { discardPaths } from "../files/discardPaths";
 import { getPhotoPath, getTemporaryPath } from "../files/storagePaths";
 
 export type CreatedBackup = {
   file: OutputFile;
-  cardCount: number;
-  photoCount: number;
+  counts: LibraryCounts;
   /** Titles of the cards that are included without their photo, because its file is missing. */
   titlesWithMissingPhoto: string[];
 };
@@ -96,8 +97,7 @@ export async function createBackup(context: BackupContext): Promise<CreatedBacku
     }
     return {
       file: { path, mimeType: "application/zip" },
-      cardCount: cards.length,
-      photoCount: photoIds.size,
+      counts: countContents(includedCards),
       titlesWithMissingPhoto: cards.filter(isPhotoMissing).map((card) => card.title)
     };
   } catch (error) {

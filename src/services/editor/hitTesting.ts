@@ -9,6 +9,8 @@ import { getStickerRect } from "../layout/stickerGeometry";
 /** The movable contents of the canvas. Points passed with it are in card units. */
 export type CanvasModel = {
   cardSize: Size;
+  /** The card's position on the stage, in layout points. */
+  cardRect: Rect;
   /** Layout points per card unit. */
   unitSize: number;
   /** Back to front. */
@@ -21,6 +23,11 @@ export type CanvasModel = {
 const MIN_STICKER_TOUCH_SIZE = 52;
 const HANDLE_TOUCH_RADIUS = 22;
 const TEXT_TOUCH_SLOP = 16;
+
+export function convertToCardPoint({ cardRect, unitSize }: CanvasModel, stagePoint: Point): Point {
+  "worklet";
+  return { x: (stagePoint.x - cardRect.x) / unitSize, y: (stagePoint.y - cardRect.y) / unitSize };
+}
 
 /** Returns the sticker's square, enlarged when it is too small to touch. */
 export function getStickerTouchRect(

@@ -1,7 +1,7 @@
 // These functions run on the UI thread during a gesture. A worklet can call only the worklets that
 // are defined above it.
 import { clampStickerTransform, setStickerTransform } from "./stickerEdits";
-import type { Card, PhotoTransform, StickerTransform } from "../../types/card";
+import type { Card, PhotoTransform, StickerPlacement, StickerTransform } from "../../types/card";
 import type { DraftTransform, GestureTarget, TransformDelta } from "../../types/editor";
 import type { Point, Size } from "../../types/geometry";
 import type { ScenePhoto } from "../../types/scene";
@@ -75,6 +75,17 @@ export function applyDelta(
     placementId: target.placement.id,
     transform: moveSticker(target.placement, stickerDelta, cardSize)
   };
+}
+
+/** Returns the transform that the canvas shows for `placement`. */
+export function getVisibleTransform(
+  placement: StickerPlacement,
+  draft: DraftTransform | null
+): StickerTransform {
+  "worklet";
+  return draft?.kind === "sticker" && draft.placementId === placement.id
+    ? draft.transform
+    : placement;
 }
 
 export function commitDraft(card: Card, draft: DraftTransform): Card {

@@ -37,6 +37,11 @@ export function fitSize(content: Size, container: Size): Size {
   );
 }
 
+/** Returns the largest rectangle with the aspect ratio of `content`, centered in `container`. */
+export function fitRect(content: Size, container: Rect): Rect {
+  return createCenteredRect(getRectCenter(container), fitSize(content, container));
+}
+
 /** `rects` must not be empty. */
 export function getBoundingRect(rects: readonly Rect[]): Rect {
   const x = Math.min(...rects.map((rect) => rect.x));

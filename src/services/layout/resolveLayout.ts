@@ -4,7 +4,7 @@ import type { SizeKey } from "../../types/card";
 import type { Layout, PhotoSlot } from "../../types/catalog";
 import type { Rect, Size } from "../../types/geometry";
 import type { ResolvedLayout, ResolvedPhotoSlot } from "../../types/scene";
-import { createCenteredRect, fitSize, getRectCenter } from "../geometry/rects";
+import { fitRect } from "../geometry/rects";
 
 function denormalizeRect(rect: Rect, cardSize: Size): Rect {
   return {
@@ -18,10 +18,10 @@ function denormalizeRect(rect: Rect, cardSize: Size): Rect {
 function resolvePhotoSlot(slot: PhotoSlot, cardSize: Size): ResolvedPhotoSlot {
   const bounds = denormalizeRect(slot.rect, cardSize);
   const aspectRatio = slot.shape === "circle" ? 1 : slot.aspectRatio;
-  const size =
-    aspectRatio === undefined ? bounds : fitSize({ width: aspectRatio, height: 1 }, bounds);
+  const rect =
+    aspectRatio === undefined ? bounds : fitRect({ width: aspectRatio, height: 1 }, bounds);
   return {
-    rect: createCenteredRect(getRectCenter(bounds), size),
+    rect,
     shape: slot.shape,
     rotation: slot.rotation ?? 0
   };

@@ -8,7 +8,7 @@ import { discardPaths } from "../files/discardPaths";
 import { getPhotoPath, getTemporaryPath } from "../files/storagePaths";
 import { verifyEndMarker } from "../files/verifyFile";
 
-type ImportContext = { adapters: Adapters; captureImage: CaptureImage; now: Date };
+export type ImportContext = { adapters: Adapters; captureImage: CaptureImage; now: Date };
 
 const OPAQUE_MIME_TYPES = new Set<string | null>(["image/jpeg", "image/heic", "image/heif"]);
 

@@ -7,6 +7,7 @@ import type { Rect, Size } from "../../types/geometry";
 import type { PrintArea, PrintMark, PrintPage } from "../../types/print";
 import {
   createCenteredRect,
+  fitRect,
   fitSize,
   getRectCenter,
   insetRect,
@@ -99,11 +100,11 @@ function buildFoldedGeometry(cardSize: Size, page: Rect): PageGeometry {
     ...page,
     areas: [
       {
-        rect: createCenteredRect(getRectCenter(frontPanel), fitSize(cardSize, frontPanel)),
+        rect: fitRect(cardSize, frontPanel),
         rotation: 0
       },
       {
-        rect: createCenteredRect(getRectCenter(insidePanel), fitSize(page, insidePanel)),
+        rect: fitRect(page, insidePanel),
         rotation: 180
       }
     ],

@@ -14,3 +14,8 @@ export function formatNameList(names: readonly string[]): string {
       : names;
   return [items.slice(0, -1).join(", "), items.at(-1)].filter(Boolean).join(" and ");
 }
+
+/** Moves the last word to a second line, so that labels in a row of tiles wrap alike. */
+export function breakBeforeLastWord(text: string): string {
+  return text.replace(/ (?=\S+$)/, "\n");
+}

@@ -1,0 +1,24 @@
+import { readBlob } from "./browserFileStore";
+import { getFileName } from "../../src/services/files/storagePaths";
+import type { ShareSheet } from "../../src/types/adapters";
+import type { OutputFile } from "../../src/types/files";
+
+function createFileUrl({ path, mimeType }: OutputFile): string {
+  return URL.createObjectURL(readBlob(path, mimeType));
+}
+
+function downloadFile(file: OutputFile): void {
+  Object.assign(document.createElement("a"), {
+    href: createFileUrl(file),
+    download: getFileName(file.path)
+  }).click();
+}
+
+export const shareSheet: ShareSheet = {
+  async saveCopy(file) {
+    downloadFile(file);
+    return "saved";
+  },
+  openFile: async (file) => void window.open(createFileUrl(file)),
+  shareFile: async (file) => downloadFile(file)
+};

@@ -1,0 +1,18 @@
+import { Children, type PropsWithChildren, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../theme/theme";
+
+/** Buttons share the row's width, and wrap when large text needs more. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  cell: { flexGrow: 1 }
+});

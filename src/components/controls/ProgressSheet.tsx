@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+import { ThemedText } from "./ThemedText";
+import { colors, radii, spacing } from "../../theme/theme";
+import type { Progress } from "../../types/export";
+
+type ProgressSheetProps = {
+  title: string;
+  progress: Progress | null;
+  /** The plural noun for what `progress` counts. */
+  unit: string;
+  onCancel?: () => void;
+};
+
+/** Only Cancel closes it, so a stray tap on the scrim cannot discard a long export. */
+export function ProgressSheet({ title, progress, unit, onCancel }: ProgressSheetProps): ReactNode {
+  const { completedCount = 0, totalCount = 0 } = progress ?? {};
+  const isDeterminate = totalCount > 1;
+  return (
+    <Sheet
+      title={title}
+      footer={onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />}
+    >
+      <View style={styles.status}>
+        <ActivityIndicator aria-label={title} color={colors.focus} />
+        <ThemedText color="textSecondary" style={styles.text}>
+          {isDeterminate
+            ? `${completedCount} of ${totalCount} ${unit}`
+            : "This takes just a moment."}
+        </ThemedText>
+      </View>
+      {isDeterminate && (
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: `${(100 * completedCount) / totalCount}%` }]} />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.sm
+  },
+  text: { flex: 1 },
+  track: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.inset },
+  fill: { height: "100%", borderRadius: radii.pill, backgroundColor: colors.focus }
+});

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from "react";
+
+import { MAX_TEXT_LENGTHS } from "../../data/cardRules";
+import { Button } from "../controls/Button";
+import { LabeledSection } from "../controls/LabeledSection";
+import { LimitedInput } from "../controls/LimitedInput";
+import { Sheet } from "../controls/Sheet";
+import { ThemedText } from "../controls/ThemedText";
+
+type RenameSheetProps = {
+  currentTitle: string;
+  onRename: (title: string) => void;
+  onClose: () => void;
+};
+
+export function RenameSheet({ currentTitle, onRename, onClose }: RenameSheetProps): ReactNode {
+  const [text, setText] = useState(currentTitle);
+  const title = text.trim();
+
+  function saveTitle(): void {
+    if (title === "") {
+      return;
+    }
+    if (title !== currentTitle) {
+      onRename(title);
+    }
+    onClose();
+  }
+
+  const hint = (
+    <ThemedText variant="caption" color={title === "" ? "error" : "textSecondary"} isCompact>
+      {title === "" ? "Give the card a title." : "It isn’t shown on the card."}
+    </ThemedText>
+  );
+  return (
+    <Sheet
+      title="Rename card"
+      onClose={onClose}
+      footer={<Button label="Save" disabled={title === ""} onPress={saveTitle} />}
+    >
+      <LabeledSection label="Title">
+        <LimitedInput
+          label="Title"
+          value={text}
+          maxLength={MAX_TEXT_LENGTHS.title}
+          onChangeText={setText}
+          onSubmitEditing={saveTitle}
+          enterKeyHint="done"
+          autoFocus
+          selectTextOnFocus
+          leadingAction={hint}
+        />
+      </LabeledSection>
+    </Sheet>
+  );
+}

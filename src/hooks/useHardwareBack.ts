@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** While `isEnabled`, Android's Back calls `onBack` instead of leaving the screen. */
+export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  const handleBackPress = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== "android") {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress);
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
