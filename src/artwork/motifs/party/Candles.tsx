@@ -20,8 +20,8 @@ export function Candles({ placements, ramp, colors }: CandlesProps): ReactNode {
     <>
       <Path
         d={repeatPath(buildCirclePath(0, -103, 29), placements)}
-        fill={colors.isDark ? colors.gold.light : colors.white}
-        fillOpacity={colors.isDark ? 0.16 : 0.6}
+        fill={colors.gold.light}
+        fillOpacity={colors.isDark ? 0.18 : 0.3}
       />
       <Path d={repeatPath(FLAME_PATH, placements)} fill={colors.gold.base} />
       <Path d={repeatPath(FLAME_CORE_PATH, placements)} fill={colors.gold.pale} />
