@@ -24,6 +24,7 @@ const PHOTO_CANOPY_HEIGHT = 680;
 const MIN_SCALE = 0.86;
 const MAX_SCALE = 1.02;
 const RIBBON_CLEARANCE = 38;
+const CONFETTI_INSET = 12;
 
 function getKnotPosition({ x, y, scale, rotation, isStar }: ArrangedBalloon): Point {
   const offset = rotateVector(isStar ? STAR_BALLOON_KNOT : BALLOON_KNOT, rotation);
@@ -75,9 +76,9 @@ export function BalloonsBackdrop({ colors, layout }: BackdropProps): ReactNode {
   const scale = clampNumber(origin.y / canopyHeight, MIN_SCALE, MAX_SCALE);
   const confettiTop = origin.y - 140;
   const confetti = scatterPlacements({
-    area: { x: 0, y: confettiTop, width, height: height - confettiTop },
+    area: insetRect({ x: 0, y: confettiTop, width, height: height - confettiTop }, CONFETTI_INSET),
     spacing: 54,
-    seed: 4,
+    seed: 7,
     excludedRects: [...getContentRects(layout, 22), ...getRibbonRects(balloons, origin, scale)]
   });
   return (
