@@ -1,7 +1,13 @@
+import { GardenSupperBackdrop } from "./GardenSupperBackdrop";
+import { GardenSupperPhotoOverlay } from "./GardenSupperPhotoOverlay";
 import { MirrorBallBackdrop } from "./MirrorBallBackdrop";
 import { MirrorBallPhotoOverlay } from "./MirrorBallPhotoOverlay";
+import { PicnicBackdrop } from "./PicnicBackdrop";
+import { PicnicPhotoOverlay } from "./PicnicPhotoOverlay";
 import type { BackgroundArt } from "../../../types/artwork";
 
 export const invitationBackgrounds: Record<string, BackgroundArt> = {
-  "mirror-ball": { Backdrop: MirrorBallBackdrop, PhotoOverlay: MirrorBallPhotoOverlay }
+  "garden-supper": { Backdrop: GardenSupperBackdrop, PhotoOverlay: GardenSupperPhotoOverlay },
+  "mirror-ball": { Backdrop: MirrorBallBackdrop, PhotoOverlay: MirrorBallPhotoOverlay },
+  picnic: { Backdrop: PicnicBackdrop, PhotoOverlay: PicnicPhotoOverlay }
 };
