@@ -1,5 +1,5 @@
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
-  test: { include: ["src/**/*.test.ts"], testTimeout: 60_000 }
+  test: { include: ["src/**/*.test.ts", "test/release/*.test.ts"], testTimeout: 60_000 }
 });

@@ -34,3 +34,29 @@ export function createTestPhoto({ id = "photo-1", ...overrides } = {}) {
     ...overrides
   };
 }
+
+export function createTrashedCard(overrides = {}) {
+  return createTestCard({ status: "trashed", trashedAt: TEST_NOW.toISOString(), ...overrides });
+}
+
+export function createTestCards(count) {
+  return Array.from({ length: count }, (_, index) =>
+    createTestCard({ id: `card-${index}`, title: `Card ${index}` })
+  );
+}
+
+export function createExportRequest(cardOverrides = {}, optionOverrides = {}, photo = null) {
+  const options = {
+    format: "png",
+    sizeKey: "square",
+    layoutKey: "cardOnly",
+    paperKey: "a4",
+    isInsideBlank: false
+  };
+  return {
+    card: createTestCard(cardOverrides),
+    photo,
+    locale: TEST_LOCALE,
+    options: { ...options, ...optionOverrides }
+  };
+}

@@ -17,7 +17,8 @@ export const sympathyOccasion: Occasion = {
       "With deepest sympathy.",
       "Holding you close in my thoughts.",
       "Here for you, always.",
-      "With love, in this sad time."
+      "With love, in this sad time.",
+      "Remembering with you."
     ]
   }
 };
