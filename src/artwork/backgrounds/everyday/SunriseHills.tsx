@@ -89,7 +89,7 @@ export function SunriseHills({
         </PatternedShape>
         <Path
           d={FAR_RIGHT_RIDGE_PATH + HILL_BASE_PATH}
-          fill={mixColors(petal.base, petal.light, 0.15)}
+          fill={colors.isDark ? petal.dark : mixColors(petal.base, petal.light, 0.15)}
         />
         <RoundStroke
           d={repeatPath(FAR_RIGHT_RIDGE_PATH, contourOffsets)}

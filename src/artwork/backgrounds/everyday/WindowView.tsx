@@ -70,7 +70,7 @@ function NightLandscape({ colors }: { colors: ArtColors }): ReactNode {
       <LightGlows centers={[{ x: 106, y: -360 }]} radius={110} color={foliage.faint} />
       <Path d={CRESCENT_PATH + repeatPath(SPARKLE_PATH, STAR_PLACEMENTS)} fill={gold.light} />
       <Path d={FAR_HILL_PATH} fill={foliage.faint} />
-      <Path d={NEAR_HILL_PATH} fill={mixColors(foliage.faint, foliage.deep, 0.5)} />
+      <Path d={NEAR_HILL_PATH} fill={colors.backgroundTint} />
       <PoplarTrees
         placements={TREE_PLACEMENTS}
         ramp={{ ...foliage, base: foliage.deep, light: foliage.dark }}

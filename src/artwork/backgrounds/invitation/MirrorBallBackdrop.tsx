@@ -51,7 +51,7 @@ export function MirrorBallBackdrop({ colors, layout }: BackdropProps): ReactNode
     scale: radius / SPHERE_RADIUS
   };
   const mediumBall = hasPhoto
-    ? { x: 700, y: 0.84 * artHeight, scale: artHeight / 900 }
+    ? { x: 670, y: 0.84 * artHeight, scale: artHeight / 900 }
     : { x: 190, y: 0.69 * artHeight, scale: artHeight / 510 };
   const smallBall = hasPhoto
     ? { x: 120, y: 0.13 * artHeight, scale: artHeight / 1400 }
