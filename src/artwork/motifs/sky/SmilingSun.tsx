@@ -30,7 +30,8 @@ export function SmilingSun({ placement, colors }: SmilingSunProps): ReactNode {
       <RoundStroke d={SHINE_PATH} stroke={gold.pale} strokeWidth={5} />
       <Path
         d={buildCirclePath(-54, 8, 15) + buildCirclePath(54, 8, 15)}
-        fill={mixColors(redRamp.dark, redRamp.light, colors.isDark ? 0.2 : 0.55)}
+        fill={colors.isDark ? redRamp.dark : mixColors(redRamp.base, redRamp.light, 0.5)}
+        fillOpacity={0.85}
       />
       <RoundStroke d={FRECKLES_PATH} stroke={gold.pale} strokeWidth={2.6} />
       <RoundStroke
