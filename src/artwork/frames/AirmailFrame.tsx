@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
+import { FrameMat } from "./FrameMat";
+import type { FrameArtProps } from "../../types/artwork";
+import { RoundStroke } from "../motifs/RoundStroke";
 import {
   buildInsetOutlinePath,
   createCornerPlacements,
   createEdgePlacements
-} from "./frameGeometry";
-import { FrameMat } from "./FrameMat";
-import type { FrameArtProps } from "../../types/artwork";
-import { RoundStroke } from "../motifs/RoundStroke";
-import { repeatPath } from "../paths/placement";
+} from "../paths/borderGeometry";
+import { repeatPath } from "../paths/repeatPath";
 
 const FIRST_STRIPE_PATH = "M-42-24H0L-32 24H-74Z";
 const SECOND_STRIPE_PATH = "M32-24H74L42 24H0Z";

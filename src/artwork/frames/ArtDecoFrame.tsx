@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { buildInsetOutlinePath, createCornerPlacements } from "./frameGeometry";
 import { FrameMat } from "./FrameMat";
 import type { FrameArtProps } from "../../types/artwork";
 import { RoundStroke } from "../motifs/RoundStroke";
-import { repeatPath } from "../paths/placement";
+import { buildInsetOutlinePath, createCornerPlacements } from "../paths/borderGeometry";
+import { repeatPath } from "../paths/repeatPath";
 
 const STEPPED_CORNER_PATH = "M0 0H210V55H160V62H112V74H74V112H62V160H55V210H0Z";
 const STEPS_PATH = "M210 48V55H160V62H112V74H74V112H62V160H55V210H48";

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { buildInsetOutlinePath, createCornerPlacements } from "./frameGeometry";
 import { FrameMat } from "./FrameMat";
 import type { FrameArtProps } from "../../types/artwork";
-import { repeatPath } from "../paths/placement";
+import { buildInsetOutlinePath, createCornerPlacements } from "../paths/borderGeometry";
+import { repeatPath } from "../paths/repeatPath";
 
 const KNOT_PATH = "M46 46H16V16H46ZM46 64H64V46";
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { buildInsetOutlinePath } from "./frameGeometry";
 import type { Size } from "../../types/geometry";
+import { buildInsetOutlinePath } from "../paths/borderGeometry";
 
 type FrameMatProps = { cardSize: Size; thickness: number; color: string };
 

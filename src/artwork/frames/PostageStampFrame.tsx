@@ -1,15 +1,16 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
+import { FrameMat } from "./FrameMat";
+import type { FrameArtProps } from "../../types/artwork";
+import { RoundStroke } from "../motifs/RoundStroke";
 import {
   buildInsetOutlinePath,
   createCornerPlacements,
   createEdgePlacements
-} from "./frameGeometry";
-import { FrameMat } from "./FrameMat";
-import type { FrameArtProps } from "../../types/artwork";
-import { RoundStroke } from "../motifs/RoundStroke";
-import { formatTransform, repeatPath } from "../paths/placement";
+} from "../paths/borderGeometry";
+import { formatTransform } from "../paths/placement";
+import { repeatPath } from "../paths/repeatPath";
 import { buildCirclePath } from "../paths/shapes";
 
 const CORNER_FILLET_PATH = "M0 0H24Q4 4 0 24Z";

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { createCornerPlacements, createEdgePlacements } from "./frameGeometry";
 import { FrameMat } from "./FrameMat";
 import type { FrameArtProps } from "../../types/artwork";
 import { RoundStroke } from "../motifs/RoundStroke";
-import { repeatPath } from "../paths/placement";
+import { createCornerPlacements, createEdgePlacements } from "../paths/borderGeometry";
+import { repeatPath } from "../paths/repeatPath";
 
 /** A shape and its reflection about the diagonal through the top-left corner. */
 const DIAGONAL_PAIR = [

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { createCornerPlacements, createEdgePlacements } from "./frameGeometry";
 import { FrameMat } from "./FrameMat";
 import type { FrameArtProps } from "../../types/artwork";
 import { RoundStroke } from "../motifs/RoundStroke";
-import { createRadialPlacements, repeatPath } from "../paths/placement";
+import { createCornerPlacements, createEdgePlacements } from "../paths/borderGeometry";
+import { buildRadialPath, repeatPath } from "../paths/repeatPath";
 import { buildCirclePath } from "../paths/shapes";
 
 const TEETH_PATH = "M-26-2V0L-13 13L0 0L13 13L26 0V-2Z";
@@ -26,7 +26,7 @@ export function StitchedFrame({ colors, ...cardSize }: FrameArtProps): ReactNode
   const ramp = colors.secondary;
   const buttonRimPath = buildCirclePath(0, 0, 32);
   const buttonFacePath = buildCirclePath(0, 0, 25);
-  const buttonHolesPath = repeatPath(buildCirclePath(8, 8, 4.5), createRadialPlacements(4));
+  const buttonHolesPath = buildRadialPath(buildCirclePath(8, 8, 4.5), 4);
   return (
     <>
       <Path d={repeatPath(TEETH_PATH, teeth)} fill={ramp.dark} />

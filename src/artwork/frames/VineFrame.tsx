@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
+import { FrameMat } from "./FrameMat";
+import type { FrameArtProps } from "../../types/artwork";
+import { createLightRamp } from "../derivedRamps";
+import { Blossoms } from "../motifs/botanical/Blossoms";
+import { RoundStroke } from "../motifs/RoundStroke";
 import {
   buildInsetOutlinePath,
   createCornerPlacements,
   createEdgePlacements
-} from "./frameGeometry";
-import { FrameMat } from "./FrameMat";
-import type { FrameArtProps } from "../../types/artwork";
-import { Blossoms } from "../motifs/botanical/Blossoms";
-import { createLightRamp } from "../motifs/botanical/derivedRamps";
-import { RoundStroke } from "../motifs/RoundStroke";
-import { repeatPath } from "../paths/placement";
+} from "../paths/borderGeometry";
+import { repeatPath } from "../paths/repeatPath";
 import { buildCirclePath } from "../paths/shapes";
 
 const LEAF_PATH = "M0 0C-13-10-12-28 0-42C12-28 13-10 0 0Z";

@@ -7,7 +7,7 @@ import { Wren } from "./parts/Wren";
 import { Leaves } from "../motifs/botanical/Leaves";
 import { Peony } from "../motifs/botanical/Peony";
 import { RoundStroke } from "../motifs/RoundStroke";
-import { repeatPath } from "../paths/placement";
+import { repeatPath } from "../paths/repeatPath";
 import { HEART_PATH, SPARKLE_PATH } from "../paths/shapes";
 
 const BOX_INTERIOR_PATH = "M-132 34L-112 8H112L132 34Z";

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import { getIdentityColors } from "./identityColors";
+import { createLightRamp } from "../derivedRamps";
 import { IllustrationSvg } from "./parts/IllustrationSvg";
 import { Wren } from "./parts/Wren";
 import { Blossoms } from "../motifs/botanical/Blossoms";
 import { Daisy } from "../motifs/botanical/Daisy";
-import { createLightRamp } from "../motifs/botanical/derivedRamps";
 import { Leaves } from "../motifs/botanical/Leaves";
 import { Peony } from "../motifs/botanical/Peony";
 import { Sprigs } from "../motifs/botanical/Sprigs";

@@ -7,7 +7,7 @@ import { Wren } from "./parts/Wren";
 import { Blossoms } from "../motifs/botanical/Blossoms";
 import { Sprigs } from "../motifs/botanical/Sprigs";
 import { RoundStroke } from "../motifs/RoundStroke";
-import { repeatPath } from "../paths/placement";
+import { repeatPath } from "../paths/repeatPath";
 
 const BASKET_PATH = "M-98-22H98L74 148C60 168-60 168-74 148Z";
 const RIBS_PATH = "M-82-8L-62 152M-54 0L-42 156M-19 2L-15 160M19 2L15 160M54 0L42 156M82-8L62 152";

@@ -7,7 +7,7 @@ import { Wren } from "./parts/Wren";
 import { Leaves } from "../motifs/botanical/Leaves";
 import { Poppy } from "../motifs/botanical/Poppy";
 import { RoundStroke } from "../motifs/RoundStroke";
-import { repeatPath } from "../paths/placement";
+import { repeatPath } from "../paths/repeatPath";
 
 const CARD_PATH =
   "M-98-132H0L12-106L36-102L44-74L68-68L78-42L106-28V124Q106 132 98 132H-98Q-106 132-106 124V-124Q-106-132-98-132Z";

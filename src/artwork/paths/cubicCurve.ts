@@ -5,6 +5,8 @@ import type { Point } from "../../types/geometry";
 /** A cubic Bézier curve: start, two control points and end. */
 export type CubicCurve = readonly [Point, Point, Point, Point];
 
+type CurvePlacement = Point & { rotation: number };
+
 type AlternatingOptions = {
   count: number;
   /** Curve parameters of the first and last placement, in [0, 1]. */
@@ -28,7 +30,7 @@ export function buildCurvePath(curve: CubicCurve): string {
 export function getCurvePlacement(
   [start, startControl, endControl, end]: CubicCurve,
   parameter: number
-): Point & { rotation: number } {
+): CurvePlacement {
   const interpolatePoint = (from: Point, to: Point): Point => ({
     x: interpolateNumber(from.x, to.x, parameter),
     y: interpolateNumber(from.y, to.y, parameter)
@@ -59,4 +61,20 @@ export function createAlternatingPlacements(
       scale: interpolateNumber(...scales, ratio) * (1 + 0.08 * Math.cos(2.3 * index))
     };
   });
+}
+
+/** Returns the parabola from `start` to `end` whose midpoint hangs `sag` below their chord. */
+export function createSwagCurve(start: Point, end: Point, sag: number): CubicCurve {
+  const getControlPoint = (ratio: number): Point => ({
+    x: start.x + ratio * (end.x - start.x),
+    y: start.y + ratio * (end.y - start.y) + (4 / 3) * sag
+  });
+  return [start, getControlPoint(1 / 3), getControlPoint(2 / 3), end];
+}
+
+/** Returns the placement at the midpoint of each of `count` equal parameter intervals of `curve`. */
+export function createCurvePlacements(curve: CubicCurve, count: number): CurvePlacement[] {
+  return Array.from({ length: count }, (_, index) =>
+    getCurvePlacement(curve, (index + 0.5) / count)
+  );
 }

@@ -1,7 +1,6 @@
 import type { Placement } from "./placement";
-import { containsPoint, insetRect } from "../../services/geometry/rects";
+import { containsPoint } from "../../services/geometry/rects";
 import type { Rect } from "../../types/geometry";
-import type { ResolvedLayout } from "../../types/scene";
 
 type ScatterOptions = {
   area: Rect;
@@ -19,12 +18,6 @@ export function createRandomGenerator(seed: number): () => number {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
     return state / 2 ** 32;
   };
-}
-
-/** Returns the layout's text and photo rectangles, enlarged by `clearance` on every side. */
-export function getContentRects(layout: ResolvedLayout, clearance: number): Rect[] {
-  const slots = layout.photoSlot ? [...layout.textSlots, layout.photoSlot] : layout.textSlots;
-  return slots.map((slot) => insetRect(slot.rect, -clearance));
 }
 
 /** Spreads placements over a jittered grid, with any rotation and a scale in [0.7, 1.3). */

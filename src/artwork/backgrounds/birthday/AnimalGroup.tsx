@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
 import type { BackdropProps } from "../../../types/artwork";
-import type { Species } from "../../motifs/animals/furColors";
+import type { AnimalSpecies } from "../../motifs/animals/furColors";
 import { PartyAnimal } from "../../motifs/animals/PartyAnimal";
-import { getTextEdges } from "../../paths/textArea";
+import { getTextEdges } from "../../paths/layoutBounds";
 
 export type ArrangedAnimal = {
-  species: Species;
+  species: AnimalSpecies;
   x: number;
   /** The head's distance from the card's bottom edge ÷ the height below the text. */
   elevation: number;

@@ -1,19 +1,18 @@
 import type { ReactNode } from "react";
 import { G } from "react-native-svg";
 
-import { CANOPY_BALLOONS, PHOTO_BALLOONS, type ArrangedBalloon } from "./balloonArrangements";
+import { type ArrangedBalloon, CANOPY_BALLOONS, PHOTO_BALLOONS } from "./balloonArrangements";
 import { clampNumber } from "../../../services/geometry/numbers";
 import { insetRect } from "../../../services/geometry/rects";
-import { rotateVector } from "../../../services/geometry/rotation";
 import type { ArtColors, BackdropProps } from "../../../types/artwork";
 import type { Point, Rect } from "../../../types/geometry";
 import { Balloon, BALLOON_KNOT } from "../../motifs/party/Balloon";
 import { Confetti } from "../../motifs/party/Confetti";
 import { CurlingRibbon } from "../../motifs/party/CurlingRibbon";
 import { STAR_BALLOON_KNOT, StarBalloon } from "../../motifs/party/StarBalloon";
-import { formatTransform } from "../../paths/placement";
-import { getContentRects, scatterPlacements } from "../../paths/scatter";
-import { getTextEdges } from "../../paths/textArea";
+import { getContentRects, getTextEdges } from "../../paths/layoutBounds";
+import { formatTransform, transformPoint } from "../../paths/placement";
+import { scatterPlacements } from "../../paths/scatter";
 
 type BalloonWithRibbonProps = { balloon: ArrangedBalloon; colors: ArtColors };
 
@@ -26,9 +25,8 @@ const MAX_SCALE = 1.02;
 const RIBBON_CLEARANCE = 38;
 const CONFETTI_INSET = 12;
 
-function getKnotPosition({ x, y, scale, rotation, isStar }: ArrangedBalloon): Point {
-  const offset = rotateVector(isStar ? STAR_BALLOON_KNOT : BALLOON_KNOT, rotation);
-  return { x: x + scale * offset.x, y: y + scale * offset.y };
+function getKnotPosition(balloon: ArrangedBalloon): Point {
+  return transformPoint(balloon.isStar ? STAR_BALLOON_KNOT : BALLOON_KNOT, balloon);
 }
 
 /** Returns the rectangle around each ribbon, in card units, that confetti stays out of. */
@@ -41,8 +39,7 @@ function getRibbonRects(
     if (balloon.ribbonLength === undefined) {
       return [];
     }
-    const knot = getKnotPosition(balloon);
-    const top = { x: origin.x + scale * knot.x, y: origin.y + scale * knot.y };
+    const top = transformPoint(getKnotPosition(balloon), { ...origin, scale });
     return insetRect({ ...top, width: 0, height: scale * balloon.ribbonLength }, -RIBBON_CLEARANCE);
   });
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
-import { PhotoRim } from "./PhotoRim";
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { GiftBow } from "../../motifs/party/GiftBow";
+import { Bow } from "../../motifs/ornaments/Bow";
+import { DottedPhotoBorder } from "../../motifs/ornaments/DottedPhotoBorder";
 
 /** The photo diameter at which the bow has scale 1. */
 const REFERENCE_DIAMETER = 540;
@@ -11,8 +11,8 @@ export function BalloonsPhotoOverlay({ colors, photoSlot }: PhotoOverlayProps): 
   const { x, y, width, height } = photoSlot.rect;
   return (
     <>
-      <PhotoRim photoSlot={photoSlot} ramp={colors.gold} colors={colors} />
-      <GiftBow
+      <DottedPhotoBorder photoSlot={photoSlot} ramp={colors.gold} colors={colors} />
+      <Bow
         placement={{ x: x + width / 2, y: y + height + 12, scale: width / REFERENCE_DIAMETER }}
         ramp={colors.petal}
       />

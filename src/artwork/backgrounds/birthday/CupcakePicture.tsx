@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { createWhiteRamp } from "../../motifs/botanical/derivedRamps";
-import { buildCylinderPath } from "../../motifs/party/cakeGeometry";
-import { Cupcake } from "../../motifs/party/Cupcake";
-import { RoundBerries } from "../../motifs/party/RoundBerries";
-import { Strawberries } from "../../motifs/party/Strawberries";
-import { repeatPath, type Placement } from "../../paths/placement";
+import { createWhiteRamp } from "../../derivedRamps";
+import { buildCylinderPath } from "../../motifs/table/cakeGeometry";
+import { Cupcake } from "../../motifs/table/Cupcake";
+import { RoundBerries } from "../../motifs/table/RoundBerries";
+import { Strawberries } from "../../motifs/table/Strawberries";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { SPARKLE_PATH } from "../../paths/shapes";
 
 /** Rays from the candle's flame to the edges of the picture. */
@@ -24,7 +25,7 @@ const SPARKLES: readonly Placement[] = [
   { x: 128, y: -14, scale: 0.8 },
   { x: 162, y: 48, scale: 1.3 }
 ];
-const STRAWBERRIES: readonly Placement[] = [{ x: 96, y: 140, scale: 1.1, rotation: 24 }];
+const STRAWBERRIES: readonly Placement[] = [{ x: 96, y: 140, scale: 0.35, rotation: 24 }];
 const ROUND_BERRIES: readonly Placement[] = [
   { x: -108, y: 152, rotation: -30 },
   { x: -84, y: 158, scale: 1.1 }

@@ -7,14 +7,13 @@ import { GiftsPicture } from "./GiftsPicture";
 import { MainPrintTape } from "./MainPrintTape";
 import type { BackdropProps } from "../../../types/artwork";
 import { Bunting } from "../../motifs/party/Bunting";
-import { Fireworks } from "../../motifs/party/Fireworks";
 import { InstantPrint, PICTURE_SIZE } from "../../motifs/party/InstantPrint";
-import { createSwagCurve } from "../../motifs/party/swagCurve";
 import { WashiTape } from "../../motifs/party/WashiTape";
 import { RoundStroke } from "../../motifs/RoundStroke";
+import { Fireworks } from "../../motifs/sky/Fireworks";
 import { StarField } from "../../motifs/sky/StarField";
-import { getContentRects } from "../../paths/scatter";
-import { getTextEdges } from "../../paths/textArea";
+import { createSwagCurve } from "../../paths/cubicCurve";
+import { getContentRects, getTextEdges } from "../../paths/layoutBounds";
 
 /** One line that loops into a heart, on the main print's bottom border. */
 const CAPTION_PATH =

@@ -4,7 +4,7 @@ import { Path } from "react-native-svg";
 import { getMainPrintPlacement } from "./getMainPrintPlacement";
 import { MainPrintTape } from "./MainPrintTape";
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { createWhiteRamp } from "../../motifs/botanical/derivedRamps";
+import { createWhiteRamp } from "../../derivedRamps";
 import { PICTURE_PATH } from "../../motifs/party/InstantPrint";
 import { formatTransform } from "../../paths/placement";
 

@@ -3,20 +3,21 @@ import { G, Path } from "react-native-svg";
 
 import { getTableTop, PartyTable } from "./PartyTable";
 import type { ArtColors, BackdropProps } from "../../../types/artwork";
+import { getPartyRamps } from "../../derivedRamps";
 import { Confetti } from "../../motifs/party/Confetti";
 import { Gift } from "../../motifs/party/Gift";
 import { PartyHat } from "../../motifs/party/PartyHat";
-import { getPartyRamps } from "../../motifs/party/partyRamps";
-import { TieredCake } from "../../motifs/party/TieredCake";
 import { RoundStroke } from "../../motifs/RoundStroke";
+import { TieredCake } from "../../motifs/table/TieredCake";
+import { getContentRects, getTextEdges } from "../../paths/layoutBounds";
 import {
   createRadialPlacements,
   formatTransform,
-  repeatPath,
+  ORIGIN,
   type Placement
 } from "../../paths/placement";
-import { getContentRects, scatterPlacements } from "../../paths/scatter";
-import { getTextEdges } from "../../paths/textArea";
+import { repeatPath } from "../../paths/repeatPath";
+import { scatterPlacements } from "../../paths/scatter";
 
 type PartProps = { placement: Placement; colors: ArtColors };
 
@@ -110,7 +111,7 @@ export function LayerCakeBackdrop({ colors, layout }: BackdropProps): ReactNode 
       {!photoSlot && (
         <G transform={formatTransform({ x: width / 2, y: baseY, scale })}>
           <GiftPiles colors={colors} />
-          <TieredCake placement={{ x: 0, y: 0 }} colors={colors} />
+          <TieredCake placement={ORIGIN} colors={colors} />
         </G>
       )}
     </>

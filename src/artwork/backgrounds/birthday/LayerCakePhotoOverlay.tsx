@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import { getTableTop } from "./PartyTable";
-import { PhotoRim } from "./PhotoRim";
 import type { PhotoOverlayProps } from "../../../types/artwork";
+import { getPartyRamps } from "../../derivedRamps";
+import { DottedPhotoBorder } from "../../motifs/ornaments/DottedPhotoBorder";
 import { Gift } from "../../motifs/party/Gift";
-import { getPartyRamps } from "../../motifs/party/partyRamps";
-import { TieredCake } from "../../motifs/party/TieredCake";
+import { TieredCake } from "../../motifs/table/TieredCake";
 
 /** The photo height at which the cake has scale 1. */
 const REFERENCE_PHOTO_HEIGHT = 560;
@@ -20,7 +20,7 @@ export function LayerCakePhotoOverlay({ colors, layout, photoSlot }: PhotoOverla
   const baseY = getTableTop(layout) + 64;
   return (
     <>
-      <PhotoRim photoSlot={photoSlot} ramp={contrast} colors={colors} />
+      <DottedPhotoBorder photoSlot={photoSlot} ramp={contrast} colors={colors} />
       <Gift
         placement={{ x: x + 14, y: baseY, scale }}
         size={{ width: 140, height: 98 }}

@@ -9,9 +9,9 @@ import { Sprigs } from "../../motifs/botanical/Sprigs";
 import { Confetti } from "../../motifs/party/Confetti";
 import { CurlingRibbon } from "../../motifs/party/CurlingRibbon";
 import { PaperChain } from "../../motifs/party/PaperChain";
-import { createSwagCurve } from "../../motifs/party/swagCurve";
+import { createSwagCurve } from "../../paths/cubicCurve";
+import { getTextEdges } from "../../paths/layoutBounds";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { getTextEdges } from "../../paths/textArea";
 
 const ANIMAL_ROW: readonly ArrangedAnimal[] = [
   { species: "bear", x: 384, elevation: 0.52, scale: 1.08 },
@@ -81,7 +81,7 @@ export function PartyAnimalsBackdrop({ colors, layout }: BackdropProps): ReactNo
   const { width, height, photoSlot } = layout;
   const scale = (height - getTextEdges(layout).bottom) / HEDGE_HEIGHT;
   // Plants and confetti grow with the hedge but keep their x on the card, between the animals.
-  const pinHorizontally = (placement: Placement): Placement => ({
+  const cancelHorizontalScale = (placement: Placement): Placement => ({
     ...placement,
     x: placement.x / scale
   });
@@ -91,11 +91,13 @@ export function PartyAnimalsBackdrop({ colors, layout }: BackdropProps): ReactNo
       <G transform={formatTransform({ x: width / 2, y: height, scale })}>
         <Path d={HEDGE_PATH} fill={colors.gold.faint} />
         <Ferns
-          placements={FERNS.map(pinHorizontally)}
+          placements={FERNS.map(cancelHorizontalScale)}
           color={mixColors(colors.foliage.faint, colors.foliage.base, 0.4)}
         />
-        <Sprigs placements={SPRIGS.map(pinHorizontally)} ramp={colors.foliage} />
-        {!photoSlot && <Confetti placements={CONFETTI.map(pinHorizontally)} colors={colors} />}
+        <Sprigs placements={SPRIGS.map(cancelHorizontalScale)} ramp={colors.foliage} />
+        {!photoSlot && (
+          <Confetti placements={CONFETTI.map(cancelHorizontalScale)} colors={colors} />
+        )}
       </G>
       <AnimalGroup
         animals={photoSlot ? ANIMALS_BEHIND_PHOTO : ANIMAL_ROW}

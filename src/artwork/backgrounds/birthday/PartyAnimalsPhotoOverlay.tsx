@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { AnimalGroup, type ArrangedAnimal } from "./AnimalGroup";
-import { PhotoRim } from "./PhotoRim";
 import type { PhotoOverlayProps } from "../../../types/artwork";
+import { DottedPhotoBorder } from "../../motifs/ornaments/DottedPhotoBorder";
 import { Gift } from "../../motifs/party/Gift";
 
 const FOREGROUND_ANIMALS: readonly ArrangedAnimal[] = [
@@ -25,7 +25,7 @@ export function PartyAnimalsPhotoOverlay({
   const giftTop = Math.round(photoSlot.rect.y + photoSlot.rect.height) + GIFT_OFFSET;
   return (
     <>
-      <PhotoRim photoSlot={photoSlot} ramp={colors.foliage} colors={colors} />
+      <DottedPhotoBorder photoSlot={photoSlot} ramp={colors.foliage} colors={colors} />
       <Gift
         placement={{ x: layout.width / 2, y: giftBottom }}
         size={{ width: 156, height: giftBottom - giftTop }}

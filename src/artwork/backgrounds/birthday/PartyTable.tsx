@@ -3,7 +3,7 @@ import { Path } from "react-native-svg";
 
 import type { BackdropProps } from "../../../types/artwork";
 import type { Size } from "../../../types/geometry";
-import { buildPolygonPath } from "../../paths/polygonPath";
+import { buildPolygonPath } from "../../paths/shapes";
 
 const TABLE_DEPTH = 90;
 const STRIPE_COUNT = 17;

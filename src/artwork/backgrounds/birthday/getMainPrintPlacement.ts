@@ -1,8 +1,8 @@
 import { getRectCenter } from "../../../services/geometry/rects";
 import type { ResolvedLayout } from "../../../types/scene";
 import { PICTURE_SIZE } from "../../motifs/party/InstantPrint";
+import { getTextEdges } from "../../paths/layoutBounds";
 import type { Placement } from "../../paths/placement";
-import { getTextEdges } from "../../paths/textArea";
 
 /** The space that the print needs above and below its picture's center at scale 1. */
 const HEIGHT_ABOVE_CENTER = 312;

@@ -14,7 +14,7 @@ import {
   SteppedBorder
 } from "../../motifs/ornaments/SteppedBorder";
 import { ClinkingCoupes } from "../../motifs/table/ClinkingCoupes";
-import { getTextEdges } from "../../paths/textArea";
+import { getTextEdges } from "../../paths/layoutBounds";
 
 const BORDER_INSET = 24;
 const LEDGE_HEIGHT = 15;

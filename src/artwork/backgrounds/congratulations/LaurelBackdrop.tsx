@@ -14,14 +14,9 @@ import { Flourish } from "../../motifs/ornaments/Flourish";
 import { LaurelRule } from "../../motifs/ornaments/LaurelRule";
 import { FacetedStars } from "../../motifs/sky/FacetedStars";
 import { StarField } from "../../motifs/sky/StarField";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
-import { getContentRects } from "../../paths/scatter";
-import { getTextEdges } from "../../paths/textArea";
+import { getContentRects, getTextEdges } from "../../paths/layoutBounds";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath } from "../../paths/repeatPath";
 
 /** The radii apply before `scale`. */
 type WreathGeometry = { center: Point; scale: number; radiusX: number; radiusY: number };
@@ -103,7 +98,7 @@ export function LaurelBackdrop({ colors, layout }: BackdropProps): ReactNode {
   return (
     <>
       <Path
-        d={repeatPath(RAY_PAIR_PATH, createRadialPlacements(36))}
+        d={buildRadialPath(RAY_PAIR_PATH, 36)}
         transform={formatTransform(center)}
         fill={colors.backgroundTint}
       />

@@ -5,15 +5,14 @@ import { G, Rect } from "react-native-svg";
 import { getMobilePlacement, MOON_PLACEMENT } from "./moonMobileGeometry";
 import type { ArtColors, BackdropProps, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { createLightRamp } from "../../derivedRamps";
 import { SleepingBunny } from "../../motifs/animals/SleepingBunny";
-import { createLightRamp } from "../../motifs/botanical/derivedRamps";
 import { NurseryMobile } from "../../motifs/home/NurseryMobile";
 import { CloudBank } from "../../motifs/sky/CloudBank";
 import { SleepingMoon } from "../../motifs/sky/SleepingMoon";
 import { StarField } from "../../motifs/sky/StarField";
+import { getContentRects, getTextEdges } from "../../paths/layoutBounds";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { getContentRects } from "../../paths/scatter";
-import { getTextEdges } from "../../paths/textArea";
 
 /** Relative to the mobile. */
 const BUNNY_PLACEMENT: Placement = { x: 77, y: 335, scale: 1.04 };

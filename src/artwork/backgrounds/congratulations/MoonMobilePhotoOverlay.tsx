@@ -1,17 +1,14 @@
 import type { ReactNode } from "react";
-import { Path } from "react-native-svg";
 
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { RoundStroke } from "../../motifs/RoundStroke";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
 
 export function MoonMobilePhotoOverlay({ colors, photoSlot }: PhotoOverlayProps): ReactNode {
-  const outlinePath = buildPhotoOutlinePath(photoSlot);
   return (
     <>
-      <Path d={outlinePath} fill="none" stroke={colors.white} strokeWidth={14} />
-      <RoundStroke
-        d={outlinePath}
+      <PhotoOutline slot={photoSlot} stroke={colors.white} strokeWidth={14} />
+      <PhotoOutline
+        slot={photoSlot}
 
         stroke={colors.gold.base}
         strokeWidth={2.2}

@@ -12,11 +12,12 @@ import {
 import { PitchedRoofHouse } from "../../motifs/home/PitchedRoofHouse";
 import { Sidewalk, SIDEWALK_HEIGHT } from "../../motifs/home/Sidewalk";
 import { TownhouseRow } from "../../motifs/home/TownhouseRow";
-import { CLOUD_PATH } from "../../motifs/sky/Cloud";
+import { CLOUD_SHAPES } from "../../motifs/sky/Cloud";
 import { CloudBank } from "../../motifs/sky/CloudBank";
 import { DistantBirds } from "../../motifs/sky/DistantBirds";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
-import { getTextEdges } from "../../paths/textArea";
+import { getTextEdges } from "../../paths/layoutBounds";
+import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 /** From the card's bottom edge to the text, at scale 1. */
 const STREET_HEIGHT = 474;
@@ -30,7 +31,7 @@ const CLOUDS: readonly Placement[] = [
 
 function Street({ colors, layout }: BackdropProps): ReactNode {
   const scale = (layout.height - getTextEdges(layout).bottom) / STREET_HEIGHT;
-  const origin = { x: 0, y: 0 };
+
   return (
     <G
       transform={formatTransform({
@@ -42,10 +43,10 @@ function Street({ colors, layout }: BackdropProps): ReactNode {
       <Circle cx={292} cy={-338} r={58} fill={colors.gold.light} />
       <CloudBank placement={{ x: 0, y: -250 }} color={colors.petal.faint} />
       <DistantBirds placement={{ x: -290, y: -380 }} color={colors.petal.base} />
-      <Sidewalk placement={origin} colors={colors} />
-      <TownhouseRow placement={origin} gapWidth={200} colors={colors} />
+      <Sidewalk placement={ORIGIN} colors={colors} />
+      <TownhouseRow placement={ORIGIN} gapWidth={200} colors={colors} />
       <PitchedRoofHouse
-        placement={origin}
+        placement={ORIGIN}
         wallRamp={colors.petal}
         trimRamp={colors.foliage}
         colors={colors}
@@ -91,7 +92,7 @@ function StreetWithPhoto({
 export function NewHomeBackdrop({ colors, layout }: BackdropProps): ReactNode {
   return (
     <>
-      <Path d={repeatPath(CLOUD_PATH, CLOUDS)} fill={colors.backgroundTint} />
+      <Path d={repeatPath(CLOUD_SHAPES.round.outline, CLOUDS)} fill={colors.backgroundTint} />
       <DistantBirds placement={{ x: 880, y: 62, isMirrored: true }} color={colors.petal.light} />
       {layout.photoSlot ? (
         <StreetWithPhoto colors={colors} layout={layout} photoRect={layout.photoSlot.rect} />

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import type { PhotoOverlayProps } from "../../../types/artwork";
 import { WindowBoxes } from "../../motifs/home/WindowBoxes";
-import { RoundStroke } from "../../motifs/RoundStroke";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
+import { createLinearPlacements } from "../../paths/placement";
 
 const BOX_COUNT = 6;
 /** Less than a box's width, so that the boxes merge into one. */
@@ -11,14 +11,12 @@ const BOX_SPACING = 41;
 
 export function NewHomePhotoOverlay({ colors, photoSlot }: PhotoOverlayProps): ReactNode {
   const { x, y, width, height } = photoSlot.rect;
-  const boxes = Array.from({ length: BOX_COUNT }, (_, index) => ({
-    x: x + (width * (index + 0.5)) / BOX_COUNT,
-    y: y + height - 10,
-    scale: width / (BOX_COUNT * BOX_SPACING)
-  }));
+  const step = width / BOX_COUNT;
+  const firstBox = { x: x + step / 2, y: y + height - 10, scale: step / BOX_SPACING };
+  const boxes = createLinearPlacements(BOX_COUNT, firstBox, { x: step, y: 0 });
   return (
     <>
-      <RoundStroke d={buildPhotoOutlinePath(photoSlot)} stroke={colors.white} strokeWidth={13} />
+      <PhotoOutline slot={photoSlot} stroke={colors.white} strokeWidth={13} />
       <WindowBoxes
         placements={boxes}
         boxColor={colors.white}

@@ -1,7 +1,7 @@
 import { getRectCenter } from "../../../services/geometry/rects";
 import type { ResolvedLayout } from "../../../types/scene";
+import { getTextEdges } from "../../paths/layoutBounds";
 import type { Placement } from "../../paths/placement";
-import { getTextEdges } from "../../paths/textArea";
 
 /** Relative to the mobile. */
 export const MOON_PLACEMENT = { x: -22, y: 392, scale: 2.6 };

@@ -3,13 +3,14 @@ import { G, Path } from "react-native-svg";
 
 import type { BackdropProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { createWhiteRamp } from "../../derivedRamps";
 import { Blossoms } from "../../motifs/botanical/Blossoms";
-import { createWhiteRamp } from "../../motifs/botanical/derivedRamps";
 import { Leaves } from "../../motifs/botanical/Leaves";
 import { Sprigs } from "../../motifs/botanical/Sprigs";
 import { Tulip } from "../../motifs/botanical/Tulip";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { formatTransform, repeatPath } from "../../paths/placement";
+import { formatTransform } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 const GROUND_PATH = "M0-104C160-118 300-96 500-98C700-100 840-118 1000-102V0H0Z";
 const PUDDLE_PATH =

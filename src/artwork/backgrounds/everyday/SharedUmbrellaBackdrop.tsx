@@ -7,9 +7,10 @@ import { createCenteredRect } from "../../../services/geometry/rects";
 import type { BackdropProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { formatTransform, repeatPath } from "../../paths/placement";
+import { getTextEdges } from "../../paths/layoutBounds";
+import { formatTransform } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
-import { getTextEdges } from "../../paths/textArea";
 
 /** The lower edge of the cloud that holds the text. It stays below y = 0 between x = 80 and 920. */
 const CLOUD_EDGE_PATH =

@@ -3,9 +3,8 @@ import type { ReactNode } from "react";
 import { RainyGround } from "./RainyGround";
 import { getBirdsPlacement, ShelteredBirds } from "./ShelteredBirds";
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { RoundStroke } from "../../motifs/RoundStroke";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
 import { Rainbow } from "../../motifs/sky/Rainbow";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
 
 /** Frames the arched photo with a rainbow and stands the birds beside it. */
 export function SharedUmbrellaPhotoOverlay({
@@ -23,7 +22,7 @@ export function SharedUmbrellaPhotoOverlay({
         colors={colors}
         legLength={(layout.height - y - radius) / scale}
       />
-      <RoundStroke d={buildPhotoOutlinePath(photoSlot)} stroke={colors.white} strokeWidth={7} />
+      <PhotoOutline slot={photoSlot} stroke={colors.white} strokeWidth={7} />
       <RainyGround colors={colors} layout={layout} flowerScale={0.66} />
       <ShelteredBirds placement={getBirdsPlacement(layout)} colors={colors} />
     </>

@@ -3,12 +3,12 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import type { ResolvedLayout } from "../../../types/scene";
+import { getRedRamp } from "../../derivedRamps";
 import { Songbird } from "../../motifs/animals/Songbird";
-import { getRedRamp } from "../../motifs/redRamp";
 import { Umbrella } from "../../motifs/sky/Umbrella";
+import { getTextEdges } from "../../paths/layoutBounds";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { HEART_PATH } from "../../paths/shapes";
-import { getTextEdges } from "../../paths/textArea";
 
 type ShelteredBirdsProps = { placement: Placement; colors: ArtColors };
 
@@ -18,7 +18,7 @@ const BASELINE_OFFSET = 62;
 
 const SHADOW_PATH = "M-190 2C-170-14 150-14 180 2C150 18-170 18-190 2Z";
 
-/** Centers the birds in the room below the text, or stands them beside the photo. */
+/** Centers the birds in the area below the text, or stands them beside the photo. */
 export function getBirdsPlacement(layout: ResolvedLayout): Placement & { scale: number } {
   const y = layout.height - BASELINE_OFFSET;
   return layout.photoSlot

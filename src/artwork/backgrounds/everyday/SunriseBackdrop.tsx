@@ -1,17 +1,14 @@
 import type { ReactNode } from "react";
-import { Path } from "react-native-svg";
 
 import { SunriseHills } from "./SunriseHills";
 import { getRectCenter } from "../../../services/geometry/rects";
 import type { BackdropProps } from "../../../types/artwork";
 import { Swallow } from "../../motifs/animals/Swallow";
-import { FlatCloud } from "../../motifs/sky/FlatCloud";
+import { Cloud } from "../../motifs/sky/Cloud";
+import { LightBeams } from "../../motifs/sky/LightBeams";
 import { SmilingSun } from "../../motifs/sky/SmilingSun";
 import { SunRays } from "../../motifs/sky/SunRays";
-import { createRadialPlacements, formatTransform, repeatPath } from "../../paths/placement";
-import { getTextEdges } from "../../paths/textArea";
-
-const BEAM_PATH = "M0 0L-92 -1400H92Z";
+import { getTextEdges } from "../../paths/layoutBounds";
 
 /** With a photo, the photo is the sun's disc and `SunrisePhotoOverlay` draws the hills. */
 export function SunriseBackdrop({ colors, layout }: BackdropProps): ReactNode {
@@ -26,14 +23,16 @@ export function SunriseBackdrop({ colors, layout }: BackdropProps): ReactNode {
 
   return (
     <>
-      <Path
-        d={repeatPath(BEAM_PATH, createRadialPlacements(24))}
-        transform={formatTransform({ x: sun.x, y: sun.y })}
-        fill={colors.backgroundTint}
+      <LightBeams center={sun} beamCount={24} color={colors.backgroundTint} />
+      <Cloud
+        placement={{ x: 84, y: getArtY(0.17), scale: 1.2 }}
+        shape="flat"
+        ramp={gold}
+        colors={colors}
       />
-      <FlatCloud placement={{ x: 84, y: getArtY(0.17), scale: 1.2 }} ramp={gold} colors={colors} />
-      <FlatCloud
+      <Cloud
         placement={{ x: 950, y: getArtY(0.235), scale: 1.05, isMirrored: true }}
+        shape="flat"
         ramp={gold}
         colors={colors}
       />

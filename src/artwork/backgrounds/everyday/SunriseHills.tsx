@@ -3,14 +3,14 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors, BackdropProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { createLightRamp, createWhiteRamp } from "../../derivedRamps";
 import { Daisy } from "../../motifs/botanical/Daisy";
-import { createLightRamp, createWhiteRamp } from "../../motifs/botanical/derivedRamps";
 import { Leaves } from "../../motifs/botanical/Leaves";
 import { PoplarTrees } from "../../motifs/botanical/PoplarTrees";
 import { PatternedShape } from "../../motifs/PatternedShape";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { createLinearPlacements } from "../../paths/linearPlacements";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { createLinearPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 const FAR_LEFT_RIDGE_PATH = "M0-62C120-104 250-52 400-12C500 14 600 30 760 50";
 const FAR_RIGHT_RIDGE_PATH = "M300 60C400 30 470 16 560-4C720-40 860-108 1000-76";

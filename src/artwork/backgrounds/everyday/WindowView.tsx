@@ -4,14 +4,15 @@ import { Circle, G, Path } from "react-native-svg";
 import type { ArtColors } from "../../../types/artwork";
 import type { ResolvedPhotoSlot } from "../../../types/scene";
 import { mixColors } from "../../artColors";
+import { createLightRamp } from "../../derivedRamps";
 import { Swallow } from "../../motifs/animals/Swallow";
-import { createLightRamp } from "../../motifs/botanical/derivedRamps";
 import { PoplarTrees } from "../../motifs/botanical/PoplarTrees";
-import { LightGlows } from "../../motifs/party/LightGlows";
 import { PatternedShape } from "../../motifs/PatternedShape";
-import { FlatCloud } from "../../motifs/sky/FlatCloud";
+import { Cloud } from "../../motifs/sky/Cloud";
+import { LightGlows } from "../../motifs/sky/LightGlows";
 import { SunRays } from "../../motifs/sky/SunRays";
-import { formatTransform, repeatPath } from "../../paths/placement";
+import { formatTransform, ORIGIN } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildPhotoOutlinePath, SPARKLE_PATH } from "../../paths/shapes";
 
 type WindowViewProps = { opening: ResolvedPhotoSlot; colors: ArtColors };
@@ -42,12 +43,18 @@ function DayLandscape({ colors }: { colors: ArtColors }): ReactNode {
   return (
     <>
       <G transform={formatTransform({ x: 100, y: -362, scale: 0.46 })}>
-        <SunRays placement={{ x: 0, y: 0 }} colors={colors} />
+        <SunRays placement={ORIGIN} colors={colors} />
         <Circle r={100} fill={gold.base} stroke={gold.pale} strokeWidth={7} />
       </G>
-      <FlatCloud placement={{ x: -130, y: -340, scale: 0.85 }} ramp={gold} colors={colors} />
-      <FlatCloud
+      <Cloud
+        placement={{ x: -130, y: -340, scale: 0.85 }}
+        shape="flat"
+        ramp={gold}
+        colors={colors}
+      />
+      <Cloud
         placement={{ x: 170, y: -214, scale: 0.7, isMirrored: true }}
+        shape="flat"
         ramp={gold}
         colors={colors}
       />

@@ -5,8 +5,8 @@ import { getWindowOpening } from "./windowOpening";
 import { WindowsillForeground } from "./WindowsillForeground";
 import { WindowView } from "./WindowView";
 import type { BackdropProps } from "../../../types/artwork";
-import { createLinearPlacements } from "../../paths/linearPlacements";
-import { formatTransform, repeatPath } from "../../paths/placement";
+import { createLinearPlacements, formatTransform } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 const STRIPE_SPACING = 62.5;

@@ -1,23 +1,21 @@
 import type { ReactNode } from "react";
-import { G, Path, Rect } from "react-native-svg";
+import { G, Rect } from "react-native-svg";
 
 import { getWindowOpening } from "./windowOpening";
 import type { ArtColors, BackdropProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { createCrustRamp, createLimeRamp, createWhiteRamp } from "../../derivedRamps";
 import { SleepingCat } from "../../motifs/animals/SleepingCat";
-import { createWhiteRamp } from "../../motifs/botanical/derivedRamps";
-import { createLimeRamp } from "../../motifs/home/limeRamp";
-import { Monstera } from "../../motifs/home/Monstera";
+import { Monstera } from "../../motifs/botanical/Monstera";
+import { Pilea } from "../../motifs/botanical/Pilea";
+import { PothosVines } from "../../motifs/botanical/PothosVines";
+import { PricklyPear } from "../../motifs/botanical/PricklyPear";
+import { SnakePlant } from "../../motifs/botanical/SnakePlant";
 import { PatternedPot } from "../../motifs/home/PatternedPot";
-import { Pilea } from "../../motifs/home/Pilea";
-import { PothosVines } from "../../motifs/home/PothosVines";
-import { PricklyPear } from "../../motifs/home/PricklyPear";
-import { SnakePlant } from "../../motifs/home/SnakePlant";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { createCrustRamp } from "../../motifs/table/crustRamp";
 import type { CubicCurve } from "../../paths/cubicCurve";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
 
 type PlantGroupProps = { placement: Placement; colors: ArtColors };
 
@@ -142,13 +140,8 @@ export function WindowsillForeground({ colors, layout }: BackdropProps): ReactNo
   const plantInset = photoSlot ? 118 : 146;
   return (
     <>
-      <Path
-        d={buildPhotoOutlinePath(opening, 24)}
-        fill="none"
-        stroke={foliage.light}
-        strokeWidth={14}
-      />
-      <Path d={buildPhotoOutlinePath(opening, 9)} fill="none" stroke={white} strokeWidth={22} />
+      <PhotoOutline slot={opening} outset={24} stroke={foliage.light} strokeWidth={14} />
+      <PhotoOutline slot={opening} outset={9} stroke={white} strokeWidth={22} />
       <Rect y={sillY} width={width} height={40} fill={mixColors(wood.deep, colors.black, 0.35)} />
       <Rect y={sillY} width={width} height={27} fill={wood.deep} />
       <Rect y={sillY - 2} width={width} height={10} fill={mixColors(wood.deep, wood.dark, 0.6)} />

@@ -3,8 +3,8 @@ import { G, Path } from "react-native-svg";
 
 import { SupperSetting } from "./SupperSetting";
 import type { BackdropProps } from "../../../types/artwork";
+import { createWhiteRamp } from "../../derivedRamps";
 import { Blossoms } from "../../motifs/botanical/Blossoms";
-import { createWhiteRamp } from "../../motifs/botanical/derivedRamps";
 import { Leaves } from "../../motifs/botanical/Leaves";
 import { Rose } from "../../motifs/botanical/Rose";
 import { Sprigs } from "../../motifs/botanical/Sprigs";
@@ -13,14 +13,14 @@ import { RoundStroke } from "../../motifs/RoundStroke";
 import {
   buildCurvePath,
   createAlternatingPlacements,
-  getCurvePlacement,
-  type CubicCurve
+  type CubicCurve,
+  getCurvePlacement
 } from "../../paths/cubicCurve";
-import { createLinearPlacements } from "../../paths/linearPlacements";
-import { formatTransform, repeatPath } from "../../paths/placement";
-import { getContentRects, scatterPlacements } from "../../paths/scatter";
+import { getContentRects, getTextEdges } from "../../paths/layoutBounds";
+import { createLinearPlacements, formatTransform } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
+import { scatterPlacements } from "../../paths/scatter";
 import { SPARKLE_PATH } from "../../paths/shapes";
-import { getTextEdges } from "../../paths/textArea";
 
 /** Above this depth a second, distant wire fits over the long one. */
 const MIN_DOUBLE_WIRE_DEPTH = 80;

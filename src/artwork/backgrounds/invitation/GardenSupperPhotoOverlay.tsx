@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 
 import { SupperSetting } from "./SupperSetting";
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { RoundStroke } from "../../motifs/RoundStroke";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
 
 export function GardenSupperPhotoOverlay({
   colors,
@@ -12,9 +11,10 @@ export function GardenSupperPhotoOverlay({
 }: PhotoOverlayProps): ReactNode {
   return (
     <>
-      <RoundStroke d={buildPhotoOutlinePath(photoSlot)} stroke={colors.gold.base} strokeWidth={7} />
-      <RoundStroke
-        d={buildPhotoOutlinePath(photoSlot, 15)}
+      <PhotoOutline slot={photoSlot} stroke={colors.gold.base} strokeWidth={7} />
+      <PhotoOutline
+        slot={photoSlot}
+        outset={15}
         stroke={colors.gold.base}
         strokeWidth={6}
         strokeDasharray="0.1 16"

@@ -2,16 +2,18 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { BackdropProps } from "../../../types/artwork";
-import { Glints } from "../../motifs/party/Glints";
+import { CurlingRibbon } from "../../motifs/party/CurlingRibbon";
 import { MirrorBall } from "../../motifs/party/MirrorBall";
 import { SPHERE_RADIUS } from "../../motifs/party/sphereTiles";
-import { SpiralStreamer } from "../../motifs/party/SpiralStreamer";
-import { createRadialPlacements, formatTransform, repeatPath } from "../../paths/placement";
-import { getContentRects, scatterPlacements } from "../../paths/scatter";
+import { Glints } from "../../motifs/sky/Glints";
+import { LightBeams } from "../../motifs/sky/LightBeams";
+import { getContentRects, getTextEdges } from "../../paths/layoutBounds";
+import { formatTransform } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
+import { scatterPlacements } from "../../paths/scatter";
 import { SPARKLE_PATH } from "../../paths/shapes";
-import { getTextEdges } from "../../paths/textArea";
 
-const BEAM_PATH = "M0 0L-125 1800H125Z";
+const STREAMER_WIDTH = 20;
 const SPECK_PATH = "M-6-5L5-6L6 5L-5 6Z";
 
 /** Relative to the large ball. */
@@ -59,29 +61,33 @@ export function MirrorBallBackdrop({ colors, layout }: BackdropProps): ReactNode
 
   return (
     <>
-      <Path
-        d={repeatPath(BEAM_PATH, createRadialPlacements(20, 4))}
-        transform={formatTransform({ x: largeBall.x, y: largeBall.y })}
-        fill={colors.backgroundTint}
-      />
+      <LightBeams center={largeBall} beamCount={20} color={colors.backgroundTint} />
       <LightSpecks colors={colors} layout={layout} />
-      <SpiralStreamer
-        placement={{ x: 975, y: 300 }}
+      <CurlingRibbon
+        placement={{ x: 972, y: 200, scale: 1.4 }}
         ramp={accent}
-        length={0.84 * layout.height - 300}
+        width={STREAMER_WIDTH}
+        length={0.6 * layout.height - 140}
       />
-      <SpiralStreamer
-        placement={{ x: 907, y: 300, scale: 0.68 }}
+      <CurlingRibbon
+        placement={{ x: 914, y: 220, scale: 0.95 }}
         ramp={primary}
-        length={0.92 * layout.height - 400}
+        width={STREAMER_WIDTH}
+        length={0.66 * layout.height - 200}
       />
-      <SpiralStreamer
-        placement={{ x: 30, y: -40, scale: 0.85 }}
+      <CurlingRibbon
+        placement={{ x: 32, y: -150, scale: 1.2 }}
         ramp={secondary}
-        length={artHeight}
+        width={STREAMER_WIDTH}
+        length={0.7 * artHeight + 90}
       />
       {!hasPhoto && (
-        <SpiralStreamer placement={{ x: 105, y: -50 }} ramp={accent} length={0.55 * artHeight} />
+        <CurlingRibbon
+          placement={{ x: 105, y: -170, scale: 1.35 }}
+          ramp={accent}
+          width={STREAMER_WIDTH}
+          length={0.4 * artHeight + 90}
+        />
       )}
       <Path
         d={[mediumBall, smallBall].map(({ x, y }) => `M${x} 0V${y}`).join("")}

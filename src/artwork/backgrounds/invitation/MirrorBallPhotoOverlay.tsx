@@ -4,9 +4,10 @@ import { Circle, G, Path } from "react-native-svg";
 import { getRectCenter } from "../../../services/geometry/rects";
 import { rotateVector } from "../../../services/geometry/rotation";
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { Glints } from "../../motifs/party/Glints";
-import { createRadialPlacements, formatTransform, repeatPath } from "../../paths/placement";
-import { buildPolygonPath } from "../../paths/polygonPath";
+import { Glints } from "../../motifs/sky/Glints";
+import { createRadialPlacements, formatTransform, selectByStride } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
+import { buildPolygonPath } from "../../paths/shapes";
 
 const RING_WIDTH = 26;
 const TILE_COUNT = 56;
@@ -39,10 +40,7 @@ export function MirrorBallPhotoOverlay({ colors, photoSlot }: PhotoOverlayProps)
       {tones.map((tone, toneIndex) => (
         <Path
           key={toneIndex}
-          d={repeatPath(
-            tilePath,
-            tilePlacements.filter((_, index) => index % tones.length === toneIndex)
-          )}
+          d={repeatPath(tilePath, selectByStride(tilePlacements, tones.length, toneIndex))}
           fill={tone}
         />
       ))}

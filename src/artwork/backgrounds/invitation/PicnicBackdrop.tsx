@@ -4,8 +4,8 @@ import { G } from "react-native-svg";
 import { PicnicCloth } from "./PicnicCloth";
 import { getRectCenter } from "../../../services/geometry/rects";
 import type { ArtColors, BackdropProps } from "../../../types/artwork";
+import { createWhiteRamp } from "../../derivedRamps";
 import { Daisy } from "../../motifs/botanical/Daisy";
-import { createWhiteRamp } from "../../motifs/botanical/derivedRamps";
 import { Leaves } from "../../motifs/botanical/Leaves";
 import { BreadBoard } from "../../motifs/table/BreadBoard";
 import { Cutlery } from "../../motifs/table/Cutlery";
@@ -14,8 +14,8 @@ import { LatticePie } from "../../motifs/table/LatticePie";
 import { LemonadeGlass } from "../../motifs/table/LemonadeGlass";
 import { Strawberries } from "../../motifs/table/Strawberries";
 import { WatermelonWedge } from "../../motifs/table/WatermelonWedge";
-import { formatTransform, type Placement } from "../../paths/placement";
-import { getTextEdges } from "../../paths/textArea";
+import { getTextEdges } from "../../paths/layoutBounds";
+import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
 
 type DishProps = { placement: Placement; colors: ArtColors };
 
@@ -28,20 +28,20 @@ const WEDGE_PLACEMENTS = [
 /** Berries of one layer do not overlap, because they share their paths. */
 const BERRY_LAYERS = [
   [
-    { x: -48, y: -34, rotation: -50, scale: 0.8 },
-    { x: 58, y: 14, rotation: 20, scale: 0.82 },
-    { x: -46, y: 46, rotation: 240, scale: 0.72 }
+    { x: -48, y: -34, rotation: -50, scale: 0.44 },
+    { x: 58, y: 14, rotation: 20, scale: 0.45 },
+    { x: -46, y: 46, rotation: 240, scale: 0.4 }
   ],
   [
-    { x: 22, y: -50, rotation: 70, scale: 0.82 },
-    { x: 2, y: 38, rotation: -16, scale: 0.88 }
+    { x: 22, y: -50, rotation: 70, scale: 0.45 },
+    { x: 2, y: 38, rotation: -16, scale: 0.48 }
   ]
 ];
 
 function PieDish({ placement, colors }: DishProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
-      <DottedPlate placement={{ x: 0, y: 0 }} ramp={colors.foliage} colors={colors} />
+      <DottedPlate placement={ORIGIN} ramp={colors.foliage} colors={colors} />
       <LatticePie placement={{ x: 0, y: 0, scale: 0.87, rotation: 28 }} colors={colors} />
     </G>
   );
@@ -50,7 +50,7 @@ function PieDish({ placement, colors }: DishProps): ReactNode {
 function WatermelonDish({ placement, colors }: DishProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
-      <DottedPlate placement={{ x: 0, y: 0 }} ramp={colors.gold} colors={colors} />
+      <DottedPlate placement={ORIGIN} ramp={colors.gold} colors={colors} />
       {WEDGE_PLACEMENTS.map((wedge) => (
         <WatermelonWedge key={wedge.rotation} placement={wedge} colors={colors} />
       ))}
@@ -70,8 +70,8 @@ function Garnish({ placement, colors }: DishProps): ReactNode {
       <Daisy placement={daisy} ramp={createWhiteRamp(colors)} colors={colors} />
       <Strawberries
         placements={[
-          { x: -62, y: 20, rotation: -28, scale: 0.86 },
-          { x: 30, y: 66, rotation: 70, scale: 0.72 }
+          { x: -62, y: 20, rotation: -28, scale: 0.47 },
+          { x: 30, y: 66, rotation: 70, scale: 0.4 }
         ]}
         colors={colors}
       />

@@ -1,48 +1,40 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { getBoundingRect, insetRect } from "../../../services/geometry/rects";
+import { insetRect } from "../../../services/geometry/rects";
 import type { BackdropProps } from "../../../types/artwork";
 import type { Rect } from "../../../types/geometry";
 import { mixColors } from "../../artColors";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { createLinearPlacements } from "../../paths/linearPlacements";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
-import { buildCirclePath } from "../../paths/shapes";
+import { createCornerPlacements, createEdgePlacements } from "../../paths/borderGeometry";
+import { getTextRect } from "../../paths/layoutBounds";
+import { createLinearPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
+import { buildCirclePath, buildRectPath } from "../../paths/shapes";
 
 const CHECK_SIZE = 44;
 const STRIPE_PATH = `M0-900h${CHECK_SIZE}V900H0Z`;
 const STRIPE_COUNT = 20;
 const MAT_MARGIN = 34;
 const SCALLOP_RADIUS = 21;
+const SCALLOP_SPACING = 38;
 
 /** Returns scallop centers along the four edges of `rect`, with one on each corner. */
-function createScallopPlacements({ x, y, width, height }: Rect): Placement[] {
-  const columnCount = Math.round(width / (1.8 * SCALLOP_RADIUS));
-  const rowCount = Math.round(height / (1.8 * SCALLOP_RADIUS));
-  return [
-    ...createLinearPlacements(columnCount, { x, y }, { x: width / columnCount, y: 0 }),
-    ...createLinearPlacements(rowCount, { x: x + width, y }, { x: 0, y: height / rowCount }),
-    ...createLinearPlacements(
-      columnCount,
-      { x: x + width, y: y + height },
-      { x: -width / columnCount, y: 0 }
-    ),
-    ...createLinearPlacements(rowCount, { x, y: y + height }, { x: 0, y: -height / rowCount })
-  ];
-}
-
-function buildRectPath({ x, y, width, height }: Rect): string {
-  return `M${x} ${y}h${width}v${height}h${-width}Z`;
+function createScallopPlacements(rect: Rect): Placement[] {
+  const edgeOptions = {
+    inset: 0,
+    cornerLength: SCALLOP_SPACING / 2,
+    repeatLength: SCALLOP_SPACING
+  };
+  return [...createCornerPlacements(rect), ...createEdgePlacements(rect, edgeOptions)].map(
+    ({ x, y }) => ({ x: rect.x + x, y: rect.y + y })
+  );
 }
 
 /** Gingham that covers the card, and a scalloped mat under the text. */
 export function PicnicCloth({ colors, layout }: BackdropProps): ReactNode {
   const { petal, isDark } = colors;
-  const mat = insetRect(
-    getBoundingRect(layout.textSlots.map((slot) => slot.rect)),
-    SCALLOP_RADIUS - MAT_MARGIN
-  );
+  const mat = insetRect(getTextRect(layout), SCALLOP_RADIUS - MAT_MARGIN);
   const stripesPath = repeatPath(
     STRIPE_PATH,
     createLinearPlacements(

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { RoundStroke } from "../../motifs/RoundStroke";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
 
 export function PicnicPhotoOverlay({ colors, photoSlot }: PhotoOverlayProps): ReactNode {
-  return <RoundStroke d={buildPhotoOutlinePath(photoSlot)} stroke={colors.white} strokeWidth={8} />;
+  return <PhotoOutline slot={photoSlot} stroke={colors.white} strokeWidth={8} />;
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
+import { createLightRamp, createWhiteRamp } from "../../derivedRamps";
 import { BlossomSpray } from "../../motifs/botanical/BlossomSpray";
-import { createLightRamp, createWhiteRamp } from "../../motifs/botanical/derivedRamps";
 import { Leaves } from "../../motifs/botanical/Leaves";
 import { Peony } from "../../motifs/botanical/Peony";
 import { Poppy } from "../../motifs/botanical/Poppy";

@@ -5,11 +5,10 @@ import { SupperBouquet, SupperPosy } from "./SupperFlowers";
 import { SupperTable } from "./SupperTable";
 import type { BackdropProps } from "../../../types/artwork";
 import type { Size } from "../../../types/geometry";
-import { getRedRamp } from "../../motifs/redRamp";
+import { getRedRamp } from "../../derivedRamps";
 import { Candlestick } from "../../motifs/table/Candlestick";
 import { WineGlass } from "../../motifs/table/WineGlass";
-import { formatTransform, type Placement } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
 
 /** Returns the placement of the table's top, which is larger on taller cards. */
 function getTablePlacement({ width, height }: Size): Placement & { scale: number } {
@@ -25,34 +24,36 @@ export function SupperSetting({ colors, layout }: BackdropProps): ReactNode {
   const centerpieceRadius = photoSlot ? photoSlot.rect.width / 2 / table.scale : 180;
   return (
     <G transform={formatTransform(table)}>
-      <SupperTable placement={{ x: 0, y: 0 }} colors={colors} />
-      {MIRRORED_PAIR.map((side, index) => (
-        <G key={index} transform={formatTransform(side)}>
-          <Candlestick
-            placement={{ x: centerpieceRadius + 56, y: -10, scale: side.isMirrored ? 1 : 0.9 }}
-            ramp={petal}
-            colors={colors}
-          />
-          {!photoSlot && (
+      <SupperTable placement={ORIGIN} colors={colors} />
+      {[false, true]
+        .map((isMirrored) => ({ ...ORIGIN, isMirrored }))
+        .map((side, index) => (
+          <G key={index} transform={formatTransform(side)}>
             <Candlestick
-              placement={{ x: 292, y: 4, scale: side.isMirrored ? 0.8 : 1.04 }}
+              placement={{ x: centerpieceRadius + 56, y: -10, scale: side.isMirrored ? 1 : 0.9 }}
               ramp={petal}
               colors={colors}
             />
-          )}
-          <WineGlass
-            placement={{ x: photoSlot ? centerpieceRadius + 126 : 362, y: 14 }}
-            ramp={side.isMirrored ? getRedRamp(colors) : gold}
-            colors={colors}
-          />
-          {photoSlot && (
-            <SupperPosy
-              placement={{ x: centerpieceRadius + 6, y: 4, scale: 0.9 }}
+            {!photoSlot && (
+              <Candlestick
+                placement={{ x: 292, y: 4, scale: side.isMirrored ? 0.8 : 1.04 }}
+                ramp={petal}
+                colors={colors}
+              />
+            )}
+            <WineGlass
+              placement={{ x: photoSlot ? centerpieceRadius + 126 : 362, y: 14 }}
+              ramp={side.isMirrored ? getRedRamp(colors) : gold}
               colors={colors}
             />
-          )}
-        </G>
-      ))}
+            {photoSlot && (
+              <SupperPosy
+                placement={{ x: centerpieceRadius + 6, y: 4, scale: 0.9 }}
+                colors={colors}
+              />
+            )}
+          </G>
+        ))}
       {!photoSlot && <SupperBouquet placement={{ x: 0, y: 2 }} colors={colors} />}
     </G>
   );

@@ -5,8 +5,8 @@ import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { Pears } from "../../motifs/table/Pears";
-import { createLinearPlacements } from "../../paths/linearPlacements";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { createLinearPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 const TOP_PATH = "M-420-26H420L470 30H-470Z";
 const DROP_PATH = "M-470 30H470L484 140H-484Z";

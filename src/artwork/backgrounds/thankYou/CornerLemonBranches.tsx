@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { BOTTOM_RIGHT_BRANCH, BRANCH_DEPTH, TOP_LEFT_BRANCH } from "./lemonBranchShapes";
 import type { BackdropProps } from "../../../types/artwork";
 import { LemonBranch } from "../../motifs/botanical/LemonBranch";
-import { getTextEdges } from "../../paths/textArea";
+import { getTextEdges } from "../../paths/layoutBounds";
 
 /** Two branches in opposite corners, each as large as the margin around the text allows. */
 export function CornerLemonBranches({ colors, layout }: BackdropProps): ReactNode {

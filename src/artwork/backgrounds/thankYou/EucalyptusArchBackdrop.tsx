@@ -7,10 +7,10 @@ import { insetRect } from "../../../services/geometry/rects";
 import type { BackdropProps } from "../../../types/artwork";
 import type { Size } from "../../../types/geometry";
 import type { ResolvedLayout, ResolvedPhotoSlot } from "../../../types/scene";
-import { repeatPath } from "../../paths/placement";
+import { getTextEdges } from "../../paths/layoutBounds";
+import { repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
 import { buildCirclePath, buildPhotoOutlinePath } from "../../paths/shapes";
-import { getTextEdges } from "../../paths/textArea";
 
 /** How far the photo extends past the tinted area. */
 const PHOTO_OVERHANG = 90;

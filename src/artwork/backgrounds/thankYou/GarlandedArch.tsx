@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { Path } from "react-native-svg";
 
 import { EucalyptusSwag } from "./EucalyptusSwag";
 import { BOTTOM_SWAG, REFERENCE_ARCH_WIDTH, TOP_SWAG } from "./eucalyptusSwagShapes";
 import type { ArtColors } from "../../../types/artwork";
 import type { ResolvedPhotoSlot } from "../../../types/scene";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
 
 type GarlandedArchProps = { arch: ResolvedPhotoSlot; colors: ArtColors };
 
@@ -15,24 +14,9 @@ export function GarlandedArch({ arch, colors }: GarlandedArchProps): ReactNode {
   const scale = width / REFERENCE_ARCH_WIDTH;
   return (
     <>
-      <Path
-        d={buildPhotoOutlinePath(arch, 6)}
-        fill="none"
-        stroke={colors.backgroundTint}
-        strokeWidth={14}
-      />
-      <Path
-        d={buildPhotoOutlinePath(arch)}
-        fill="none"
-        stroke={colors.gold.base}
-        strokeWidth={2.5}
-      />
-      <Path
-        d={buildPhotoOutlinePath(arch, 14)}
-        fill="none"
-        stroke={colors.gold.base}
-        strokeWidth={5}
-      />
+      <PhotoOutline slot={arch} outset={6} stroke={colors.backgroundTint} strokeWidth={14} />
+      <PhotoOutline slot={arch} stroke={colors.gold.base} strokeWidth={2.5} />
+      <PhotoOutline slot={arch} outset={14} stroke={colors.gold.base} strokeWidth={5} />
       <EucalyptusSwag
         placement={{ x: x + width / 2, y: y + width / 2, scale }}
         shape={TOP_SWAG}

@@ -7,7 +7,9 @@ import { getBoundingRect, insetRect } from "../../../services/geometry/rects";
 import type { BackdropProps } from "../../../types/artwork";
 import type { Rect } from "../../../types/geometry";
 import { LemonBranch } from "../../motifs/botanical/LemonBranch";
-import { getContentRects } from "../../paths/scatter";
+import { getContentRects } from "../../paths/layoutBounds";
+import { createLinearPlacements } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 const STRIPE_COUNT = 13;
 const NOTCH_RADIUS = 40;
@@ -29,10 +31,10 @@ function buildNotchedRectPath({ x, y, width, height }: Rect): string {
 export function LemonBranchesBackdrop({ colors, layout }: BackdropProps): ReactNode {
   const { width, height, photoSlot } = layout;
   const stripeSpacing = width / STRIPE_COUNT;
-  const stripesPath = Array.from(
-    { length: STRIPE_COUNT },
-    (_, index) => `M${((index + 0.5) * stripeSpacing).toFixed(1)} 0V${height}`
-  ).join("");
+  const stripesPath = repeatPath(
+    `M0 0V${height}`,
+    createLinearPlacements(STRIPE_COUNT, { x: stripeSpacing / 2, y: 0 }, { x: stripeSpacing, y: 0 })
+  );
   const panelRect = getBoundingRect(getContentRects(layout, photoSlot ? 44 : 104));
   const hasSideBranches = !photoSlot && height > width;
   return (

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { Path } from "react-native-svg";
 
 import { CornerLemonBranches } from "./CornerLemonBranches";
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
 
 /** A gold rim around the photo, and the branches that overlap its corner. */
 export function LemonBranchesPhotoOverlay({
@@ -13,12 +12,7 @@ export function LemonBranchesPhotoOverlay({
 }: PhotoOverlayProps): ReactNode {
   return (
     <>
-      <Path
-        d={buildPhotoOutlinePath(photoSlot)}
-        fill="none"
-        stroke={colors.gold.base}
-        strokeWidth={4}
-      />
+      <PhotoOutline slot={photoSlot} stroke={colors.gold.base} strokeWidth={4} />
       <CornerLemonBranches colors={colors} layout={layout} />
     </>
   );

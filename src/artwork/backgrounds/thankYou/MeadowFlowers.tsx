@@ -1,14 +1,14 @@
 import type { ComponentType, ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import type { PetalColor, Plant, Species } from "./meadowPlants";
+import type { FlowerSpecies, PetalColor, Plant } from "./meadowPlants";
 import { rotateVector } from "../../../services/geometry/rotation";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
+import { createLightRamp, createWhiteRamp } from "../../derivedRamps";
 import { Bellflower } from "../../motifs/botanical/Bellflower";
 import { BlossomSpray } from "../../motifs/botanical/BlossomSpray";
 import { Coneflower } from "../../motifs/botanical/Coneflower";
 import { Daisy } from "../../motifs/botanical/Daisy";
-import { createLightRamp, createWhiteRamp } from "../../motifs/botanical/derivedRamps";
 import { Lupine } from "../../motifs/botanical/Lupine";
 import { Peony } from "../../motifs/botanical/Peony";
 import { Poppy } from "../../motifs/botanical/Poppy";
@@ -20,13 +20,14 @@ import {
   createAlternatingPlacements,
   type CubicCurve
 } from "../../paths/cubicCurve";
-import { repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type MeadowFlowersProps = { plants: readonly Plant[]; groundY: number; colors: ArtColors };
 
 type FlowerHeadProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
-const FLOWER_HEADS: Record<Species, ComponentType<FlowerHeadProps>> = {
+const FLOWER_HEADS: Record<FlowerSpecies, ComponentType<FlowerHeadProps>> = {
   bellflower: Bellflower,
   blossomSpray: BlossomSpray,
   coneflower: Coneflower,

@@ -7,7 +7,8 @@ import type { Rect } from "../../../types/geometry";
 import { mixColors } from "../../artColors";
 import { Ferns } from "../../motifs/botanical/Ferns";
 import { Sprigs } from "../../motifs/botanical/Sprigs";
-import { repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { createRandomGenerator } from "../../paths/scatter";
 
 type RowOptions = {

@@ -7,7 +7,7 @@ import { Macaron } from "../../motifs/table/Macaron";
 import { Steam } from "../../motifs/table/Steam";
 import { Teacup } from "../../motifs/table/Teacup";
 import { Teapot } from "../../motifs/table/Teapot";
-import { formatTransform } from "../../paths/placement";
+import { formatTransform, ORIGIN } from "../../paths/placement";
 
 /** A teapot, two stacked cups and two macarons, with their shadows on the tablecloth. */
 export function TeaSet({ colors, layout }: BackdropProps): ReactNode {
@@ -18,7 +18,7 @@ export function TeaSet({ colors, layout }: BackdropProps): ReactNode {
     <>
       <G transform={formatTransform(teapot)}>
         <Ellipse cx={16} rx={160} ry={16} {...shadowProps} />
-        <Teapot placement={{ x: 0, y: 0 }} ramp={primary} colors={colors} />
+        <Teapot placement={ORIGIN} ramp={primary} colors={colors} />
       </G>
       <G transform={formatTransform(cups)}>
         <Ellipse cx={10} cy={-2} rx={124} ry={13} {...shadowProps} />
@@ -39,7 +39,7 @@ export function TeaSet({ colors, layout }: BackdropProps): ReactNode {
       <Steam placement={steam} ramp={secondary} />
       <G transform={formatTransform(macarons)}>
         <Ellipse cx={6} cy={-2} rx={62} ry={8} {...shadowProps} />
-        <Macaron placement={{ x: 0, y: 0 }} ramp={secondary} colors={colors} />
+        <Macaron placement={ORIGIN} ramp={secondary} colors={colors} />
         <Macaron placement={{ x: -4, y: -61, rotation: -6 }} ramp={accent} colors={colors} />
       </G>
     </>

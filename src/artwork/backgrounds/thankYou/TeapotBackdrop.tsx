@@ -6,13 +6,8 @@ import { getTeaSetLayout } from "./teaSetLayout";
 import { CARD_WIDTH } from "../../../services/layout/cardDimensions";
 import type { BackdropProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { createLinearPlacements } from "../../paths/linearPlacements";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { createLinearPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 const TILE_PATH = "M-48-48H48V48H-48Z";
@@ -42,7 +37,7 @@ export function TeapotBackdrop({ colors, layout }: BackdropProps): ReactNode {
       <G transform={formatTransform({ x: 0, y: getTeaSetLayout(layout).tableBackEdgeY })}>
         <Path d={repeatPath(TILE_PATH, tiles)} fill={secondary.faint} />
         <Path
-          d={repeatPath(repeatPath(TILE_PETAL_PATH, createRadialPlacements(4, 45)), tiles)}
+          d={repeatPath(buildRadialPath(TILE_PETAL_PATH, 4, 45), tiles)}
           fill={colors.backgroundTint}
         />
         <Path d="M0 0H1000V260H0Z" fill={mixColors(white, accent.pale, 0.45)} />

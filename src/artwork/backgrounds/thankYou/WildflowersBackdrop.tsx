@@ -29,8 +29,9 @@ export function WildflowersBackdrop({ colors, layout }: BackdropProps): ReactNod
           placement={{
             x: 590,
             y: bedArea.y + 0.13 * bedArea.height,
-            scale: 0.36 * scale,
-            rotation: 10
+            scale: 0.34 * scale,
+            rotation: -10,
+            isMirrored: true
           }}
           colors={colors}
         />

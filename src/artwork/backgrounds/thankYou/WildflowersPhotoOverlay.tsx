@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { Path } from "react-native-svg";
 
 import { MeadowFlowers } from "./MeadowFlowers";
 import { createOverlayPlants } from "./meadowPlants";
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { buildPhotoOutlinePath } from "../../paths/shapes";
+import { PhotoOutline } from "../../motifs/PhotoOutline";
 
 /** A white rim around the photo, and flowers that grow in front of it. */
 export function WildflowersPhotoOverlay({
@@ -14,12 +13,7 @@ export function WildflowersPhotoOverlay({
 }: PhotoOverlayProps): ReactNode {
   return (
     <>
-      <Path
-        d={buildPhotoOutlinePath(photoSlot, 4)}
-        fill="none"
-        stroke={colors.white}
-        strokeWidth={14}
-      />
+      <PhotoOutline slot={photoSlot} outset={4} stroke={colors.white} strokeWidth={14} />
       <MeadowFlowers plants={createOverlayPlants(layout)} groundY={layout.height} colors={colors} />
     </>
   );

@@ -1,10 +1,10 @@
 import { clampNumber } from "../../../services/geometry/numbers";
 import type { Rect } from "../../../types/geometry";
 import type { ResolvedLayout } from "../../../types/scene";
+import { getTextEdges } from "../../paths/layoutBounds";
 import type { Placement } from "../../paths/placement";
-import { getTextEdges } from "../../paths/textArea";
 
-export type Species =
+export type FlowerSpecies =
   | "bellflower"
   | "blossomSpray"
   | "coneflower"
@@ -19,7 +19,7 @@ export type PetalColor = "petal" | "blush" | "gold" | "white";
 
 /** The placement is that of the flower head. */
 export type Plant = Placement & {
-  species: Species;
+  species: FlowerSpecies;
   color: PetalColor;
   scale: number;
   rotation: number;
@@ -27,7 +27,7 @@ export type Plant = Placement & {
 
 /** `x` and `y` are fractions of the area that the plant is positioned in. */
 type PlantRow = readonly [
-  species: Species,
+  species: FlowerSpecies,
   color: PetalColor,
   x: number,
   y: number,

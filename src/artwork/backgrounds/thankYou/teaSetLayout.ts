@@ -1,8 +1,8 @@
 import type { Rect } from "../../../types/geometry";
 import type { ResolvedLayout } from "../../../types/scene";
 import { STEAM_HEIGHT } from "../../motifs/table/Steam";
+import { getTextEdges } from "../../paths/layoutBounds";
 import type { Placement } from "../../paths/placement";
-import { getTextEdges } from "../../paths/textArea";
 
 type TeaSetLayout = {
   tableBackEdgeY: number;

@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Circle, Ellipse, Path, Svg } from "react-native-svg";
 
 import { colors } from "../../../theme/theme";
-import { type Placement, repeatPath } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { SPARKLE_PATH } from "../../paths/shapes";
 
 type IllustrationSvgProps = PropsWithChildren<{ size: number; sparkles: readonly Placement[] }>;

@@ -12,7 +12,8 @@ import {
 } from "./wrenPaths";
 import { mixColors } from "../../artColors";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { formatTransform, type Placement, repeatPath } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { getIdentityColors } from "../identityColors";
 
 const LOWER_BEAK_PATH = "M69-38.5L97-42L69-33Z";

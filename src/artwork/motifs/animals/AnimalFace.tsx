@@ -4,7 +4,8 @@ import { Path } from "react-native-svg";
 import type { FurColors } from "./furColors";
 import type { ArtColors } from "../../../types/artwork";
 import type { Point } from "../../../types/geometry";
-import { repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 

@@ -3,8 +3,7 @@ import { Path } from "react-native-svg";
 
 import type { FurColors } from "./furColors";
 import type { ColorRamp } from "../../../types/artwork";
-import { repeatPath } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 const KNIT_STROKES = {
@@ -49,11 +48,11 @@ export function AnimalTorso({ ramp, fur, knit, children }: AnimalTorsoProps): Re
       <Path d={SWEATER_PATH} fill={ramp.base} />
       <RoundStroke {...KNIT_STROKES[knit]} stroke={ramp.pale} />
       <Path d={CHIN_SHADOW_PATH} fill={ramp.dark} />
-      <Path d={repeatPath(SLEEVE_PATH, MIRRORED_PAIR)} fill={ramp.dark} />
+      <Path d={buildSymmetricPath(SLEEVE_PATH)} fill={ramp.dark} />
       {children}
-      <Path d={repeatPath(CUFF_PATH, MIRRORED_PAIR)} fill={ramp.light} />
+      <Path d={buildSymmetricPath(CUFF_PATH)} fill={ramp.light} />
       <Path
-        d={repeatPath(PAW_PATH + TOES_PATH, MIRRORED_PAIR)}
+        d={buildSymmetricPath(PAW_PATH + TOES_PATH)}
         fill={fur.base}
         stroke={fur.shade}
         strokeWidth={2.5}

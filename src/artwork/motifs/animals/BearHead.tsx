@@ -3,8 +3,8 @@ import { G, Path } from "react-native-svg";
 
 import { AnimalFace, type AnimalHeadProps } from "./AnimalFace";
 import { getFurColors } from "./furColors";
-import { formatTransform, repeatPath } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 const HEAD_PATH =
@@ -21,16 +21,12 @@ export function BearHead({ placement, colors }: AnimalHeadProps): ReactNode {
   const fur = getFurColors("bear", colors);
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(EAR_PATH, MIRRORED_PAIR)} fill={fur.base} />
-      <Path d={repeatPath(INNER_EAR_PATH, MIRRORED_PAIR)} fill={fur.light} />
+      <Path d={buildSymmetricPath(EAR_PATH)} fill={fur.base} />
+      <Path d={buildSymmetricPath(INNER_EAR_PATH)} fill={fur.light} />
       <Path d={HEAD_PATH} fill={fur.base} />
       <Path d={SHADE_PATH} fill={fur.shade} fillOpacity={0.6} />
       <Path d={MUZZLE_PATH} fill={fur.light} />
-      <RoundStroke
-        d={repeatPath(FUR_MARKS_PATH, MIRRORED_PAIR)}
-        stroke={fur.shade}
-        strokeWidth={3.6}
-      />
+      <RoundStroke d={buildSymmetricPath(FUR_MARKS_PATH)} stroke={fur.shade} strokeWidth={3.6} />
       <AnimalFace
         eye={{ x: 49, y: -12 }}
         nose={{ x: 0, y: 20, scale: 1.3 }}

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
 import { RoundStroke } from "../RoundStroke";
 
 type ButterflyProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
@@ -32,17 +32,13 @@ export function Butterfly({ placement, ramp, colors }: ButterflyProps): ReactNod
   ].join("");
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(HINDWING_PATH, MIRRORED_PAIR)} fill={edgeRamp.dark} />
-      <Path d={repeatPath(HINDWING_CELLS_PATH, MIRRORED_PAIR)} fill={edgeRamp.light} />
-      <Path d={repeatPath(FOREWING_PATH, MIRRORED_PAIR)} fill={edgeRamp.base} />
-      <Path d={repeatPath(FOREWING_CELLS_PATH, MIRRORED_PAIR)} fill={ramp.base} />
-      <Path d={repeatPath(spotsPath, MIRRORED_PAIR)} fill={colors.white} />
+      <Path d={buildSymmetricPath(HINDWING_PATH)} fill={edgeRamp.dark} />
+      <Path d={buildSymmetricPath(HINDWING_CELLS_PATH)} fill={edgeRamp.light} />
+      <Path d={buildSymmetricPath(FOREWING_PATH)} fill={edgeRamp.base} />
+      <Path d={buildSymmetricPath(FOREWING_CELLS_PATH)} fill={ramp.base} />
+      <Path d={buildSymmetricPath(spotsPath)} fill={colors.white} />
       <Path d={BODY_PATH} fill={colors.line} />
-      <RoundStroke
-        d={repeatPath(ANTENNA_PATH, MIRRORED_PAIR)}
-        stroke={colors.line}
-        strokeWidth={2.6}
-      />
+      <RoundStroke d={buildSymmetricPath(ANTENNA_PATH)} stroke={colors.line} strokeWidth={2.6} />
     </G>
   );
 }

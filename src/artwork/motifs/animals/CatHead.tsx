@@ -3,8 +3,8 @@ import { G, Path } from "react-native-svg";
 
 import { AnimalFace, type AnimalHeadProps } from "./AnimalFace";
 import { getFurColors } from "./furColors";
-import { formatTransform, repeatPath } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 const HEAD_PATH =
@@ -24,14 +24,11 @@ export function CatHead({ placement, colors }: AnimalHeadProps): ReactNode {
   const fur = getFurColors("cat", colors);
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(EAR_PATH, MIRRORED_PAIR)} fill={fur.base} />
-      <Path d={repeatPath(INNER_EAR_PATH, MIRRORED_PAIR)} fill={fur.blush} />
+      <Path d={buildSymmetricPath(EAR_PATH)} fill={fur.base} />
+      <Path d={buildSymmetricPath(INNER_EAR_PATH)} fill={fur.blush} />
       <Path d={HEAD_PATH} fill={fur.base} />
       <Path d={SHADE_PATH} fill={fur.shade} fillOpacity={0.45} />
-      <Path
-        d={CENTER_STRIPE_PATH + repeatPath(SIDE_STRIPES_PATH, MIRRORED_PAIR)}
-        fill={fur.shade}
-      />
+      <Path d={CENTER_STRIPE_PATH + buildSymmetricPath(SIDE_STRIPES_PATH)} fill={fur.shade} />
       <Path d={BLAZE_PATH} fill={colors.white} />
       <AnimalFace
         eye={{ x: 48, y: 2 }}
@@ -40,11 +37,7 @@ export function CatHead({ placement, colors }: AnimalHeadProps): ReactNode {
         fur={fur}
         colors={colors}
       />
-      <RoundStroke
-        d={repeatPath(WHISKERS_PATH, MIRRORED_PAIR)}
-        stroke={colors.line}
-        strokeWidth={2.2}
-      />
+      <RoundStroke d={buildSymmetricPath(WHISKERS_PATH)} stroke={colors.line} strokeWidth={2.2} />
     </G>
   );
 }

@@ -3,8 +3,8 @@ import { G, Path } from "react-native-svg";
 
 import { AnimalFace, type AnimalHeadProps } from "./AnimalFace";
 import { getFurColors } from "./furColors";
-import { formatTransform, repeatPath } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 const HEAD_PATH =
@@ -22,21 +22,17 @@ export function FoxHead({ placement, colors }: AnimalHeadProps): ReactNode {
   const fur = getFurColors("fox", colors);
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(EAR_PATH, MIRRORED_PAIR)} fill={fur.base} />
+      <Path d={buildSymmetricPath(EAR_PATH)} fill={fur.base} />
       <Path
-        d={repeatPath(EAR_TIP_PATH, MIRRORED_PAIR)}
+        d={buildSymmetricPath(EAR_TIP_PATH)}
         fill={colors.black}
         fillOpacity={colors.isDark ? 0.4 : 0.8}
       />
-      <Path d={repeatPath(INNER_EAR_PATH, MIRRORED_PAIR)} fill={fur.light} />
+      <Path d={buildSymmetricPath(INNER_EAR_PATH)} fill={fur.light} />
       <Path d={HEAD_PATH} fill={fur.base} />
       <Path d={SHADE_PATH} fill={fur.shade} />
       <Path d={CHEEKS_PATH} fill={colors.white} />
-      <RoundStroke
-        d={repeatPath(FUR_MARKS_PATH, MIRRORED_PAIR)}
-        stroke={fur.shade}
-        strokeWidth={3.6}
-      />
+      <RoundStroke d={buildSymmetricPath(FUR_MARKS_PATH)} stroke={fur.shade} strokeWidth={3.6} />
       <AnimalFace
         eye={{ x: 52, y: 14 }}
         nose={{ x: 0, y: 47 }}

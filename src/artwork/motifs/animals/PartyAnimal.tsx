@@ -5,24 +5,23 @@ import { AnimalTorso } from "./AnimalTorso";
 import { BearHead } from "./BearHead";
 import { CatHead } from "./CatHead";
 import { FoxHead } from "./FoxHead";
-import { getFurColors, type Species } from "./furColors";
+import { type AnimalSpecies, getFurColors } from "./furColors";
 import { RabbitHead } from "./RabbitHead";
 import type { ArtColors } from "../../../types/artwork";
-import { formatTransform, type Placement } from "../../paths/placement";
+import { createWhiteRamp } from "../../derivedRamps";
+import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
 import { HEART_PATH } from "../../paths/shapes";
 import { Blossoms } from "../botanical/Blossoms";
-import { createWhiteRamp } from "../botanical/derivedRamps";
 import { Leaves } from "../botanical/Leaves";
-import { Cupcake } from "../party/Cupcake";
+import { Bow } from "../ornaments/Bow";
 import { Gift } from "../party/Gift";
-import { GiftBow } from "../party/GiftBow";
 import { PartyHat } from "../party/PartyHat";
 import { RoundStroke } from "../RoundStroke";
+import { Cupcake } from "../table/Cupcake";
 
 type FigureProps = { colors: ArtColors };
-type PartyAnimalProps = { species: Species; placement: Placement; colors: ArtColors };
+type PartyAnimalProps = { species: AnimalSpecies; placement: Placement; colors: ArtColors };
 
-const ORIGIN = { x: 0, y: 0 };
 const BOUQUET_STEMS_PATH = "M-30 160Q0 200 8 250M0 140V252M30 160Q0 200-9 248";
 const BOUQUET_LEAVES: readonly Placement[] = [
   { x: -24, y: 176, scale: 0.62, rotation: -70 },
@@ -128,12 +127,12 @@ function PartyCat({ colors }: FigureProps): ReactNode {
           pattern="stripes"
         />
       </G>
-      <GiftBow placement={{ x: -6, y: 108, scale: 0.56, rotation: 4 }} ramp={colors.gold} />
+      <Bow placement={{ x: -6, y: 108, scale: 0.56, rotation: 4 }} ramp={colors.gold} />
     </>
   );
 }
 
-const FIGURE_BY_SPECIES: Record<Species, ComponentType<FigureProps>> = {
+const FIGURE_BY_SPECIES: Record<AnimalSpecies, ComponentType<FigureProps>> = {
   bear: PartyBear,
   fox: PartyFox,
   rabbit: PartyRabbit,

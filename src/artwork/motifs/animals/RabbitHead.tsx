@@ -3,8 +3,8 @@ import { G, Path } from "react-native-svg";
 
 import { AnimalFace, type AnimalHeadProps } from "./AnimalFace";
 import { getFurColors } from "./furColors";
-import { formatTransform, repeatPath } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 const HEAD_PATH =
@@ -27,7 +27,7 @@ export function RabbitHead({ placement, colors }: AnimalHeadProps): ReactNode {
       <Path d={SHADE_PATH} fill={fur.shade} fillOpacity={0.6} />
       <Path d={INNER_EARS_PATH} fill={fur.blush} fillOpacity={0.75} />
       <Path d={FOLDED_TIP_PATH} fill={fur.base} {...edgeProps} />
-      <RoundStroke d={repeatPath(WHISKERS_PATH, MIRRORED_PAIR)} {...edgeProps} />
+      <RoundStroke d={buildSymmetricPath(WHISKERS_PATH)} {...edgeProps} />
       <AnimalFace
         eye={{ x: 40, y: 4 }}
         nose={{ x: 0, y: 28, scale: 0.85 }}

@@ -3,8 +3,10 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { SPARKLE_PATH } from "../../paths/shapes";
+import { RoundStroke } from "../RoundStroke";
 import { SleepingFace } from "../sky/SleepingFace";
 
 type SleepingBunnyProps = { placement: Placement; blanketRamp: ColorRamp; colors: ArtColors };
@@ -46,13 +48,7 @@ export function SleepingBunny({ placement, blanketRamp, colors }: SleepingBunnyP
       <Path d={BLANKET_PATH} fill={blanketRamp.base} />
       <Path d={BLANKET_SHADE_PATH} fill={blanketRamp.dark} />
       <Path d={repeatPath(SPARKLE_PATH, BLANKET_STARS)} fill={blanketRamp.pale} />
-      <Path
-        d={BLANKET_HEM_PATH}
-        fill="none"
-        stroke={blanketRamp.light}
-        strokeWidth={24}
-        strokeLinecap="round"
-      />
+      <RoundStroke d={BLANKET_HEM_PATH} stroke={blanketRamp.light} strokeWidth={24} />
       <Path d={PAWS_PATH} fill={white} />
     </G>
   );

@@ -3,8 +3,8 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { getRedRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { getRedRamp } from "../redRamp";
 import { RoundStroke } from "../RoundStroke";
 
 type SleepingCatProps = { placement: Placement; colors: ArtColors };

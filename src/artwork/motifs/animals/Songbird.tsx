@@ -3,8 +3,8 @@ import { Circle, G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { getRedRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { getRedRamp } from "../redRamp";
 import { RoundStroke } from "../RoundStroke";
 
 type SongbirdProps = {

@@ -1,13 +1,13 @@
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getPartyRamps } from "../party/partyRamps";
+import { getPartyRamps } from "../../derivedRamps";
 
-export type Species = "bear" | "fox" | "rabbit" | "cat";
+export type AnimalSpecies = "bear" | "fox" | "rabbit" | "cat";
 
 export type FurColors = { base: string; shade: string; light: string; blush: string };
 
 /** Returns natural fur colors for `species`, mixed from the palette. */
-export function getFurColors(species: Species, colors: ArtColors): FurColors {
+export function getFurColors(species: AnimalSpecies, colors: ArtColors): FurColors {
   const { gold, foliage, white, black } = colors;
   const { berry } = getPartyRamps(colors);
   const brown = mixColors(gold.deep, berry.deep, 0.35);

@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
+import { RoundStroke } from "../RoundStroke";
 
 type BellflowerProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
@@ -25,13 +27,7 @@ const BELLS: Placement[] = [
 export function Bellflower({ placement, ramp, colors }: BellflowerProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
-      <Path
-        d={STALKS_PATH}
-        fill="none"
-        stroke={colors.foliage.dark}
-        strokeWidth={4}
-        strokeLinecap="round"
-      />
+      <RoundStroke d={STALKS_PATH} stroke={colors.foliage.dark} strokeWidth={4} />
       <Path d={repeatPath(BELL_INTERIOR_PATH, BELLS)} fill={ramp.deep} />
       <Path d={repeatPath(BELL_PATH, BELLS)} fill={ramp.base} />
       <Path d={repeatPath(BELL_STREAKS_PATH, BELLS)} fill={ramp.light} />

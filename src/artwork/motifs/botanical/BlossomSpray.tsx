@@ -4,6 +4,7 @@ import { G, Path } from "react-native-svg";
 import { Blossoms } from "./Blossoms";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { formatTransform, type Placement } from "../../paths/placement";
+import { buildStalksPath } from "../../paths/shapes";
 
 type BlossomSprayProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
@@ -17,7 +18,7 @@ const BLOSSOMS: Placement[] = [
 
 /** Five blossoms on thin stalks, 130 wide and 120 tall. The origin is where the stalks meet. */
 export function BlossomSpray({ placement, ramp, colors }: BlossomSprayProps): ReactNode {
-  const stalksPath = BLOSSOMS.map(({ x, y }) => `M0 0Q0 ${y / 2} ${x} ${y}`).join("");
+  const stalksPath = buildStalksPath(BLOSSOMS);
   return (
     <G transform={formatTransform(placement)}>
       <Path d={stalksPath} fill="none" stroke={colors.foliage.dark} strokeWidth={2.8} />

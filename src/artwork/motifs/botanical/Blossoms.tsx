@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { createRadialPlacements, repeatPath, type Placement } from "../../paths/placement";
+import { createRadialPlacements, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type BlossomsProps = { placements: readonly Placement[]; ramp: ColorRamp; colors: ArtColors };

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { createWhiteRamp } from "./derivedRamps";
 import type { ArtColors } from "../../../types/artwork";
-import { createRadialPlacements, repeatPath, type Placement } from "../../paths/placement";
+import { createWhiteRamp } from "../../derivedRamps";
+import type { Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type CitrusBlossomsProps = { placements: readonly Placement[]; colors: ArtColors };
@@ -15,7 +16,7 @@ const STAMEN_PATH = "M-1.6 0V-32C-9-35-6-46 0-46C6-46 9-35 1.6-32V0Z";
 /** One white citrus blossom of radius 100 centered on each placement. */
 export function CitrusBlossoms({ placements, colors }: CitrusBlossomsProps): ReactNode {
   const repeatRing = (pathData: string, count: number): string =>
-    repeatPath(repeatPath(pathData, createRadialPlacements(count)), placements);
+    repeatPath(buildRadialPath(pathData, count), placements);
   return (
     <>
       <Path d={repeatRing(PETAL_PATH, 5)} fill={colors.white} />

@@ -1,15 +1,11 @@
+import { once } from "es-toolkit/function";
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { memoizeResult } from "../../paths/memoizeResult";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { createRadialPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type DaisyProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
@@ -32,14 +28,14 @@ function createPetalPlacements(startRotation: number): Placement[] {
   }));
 }
 
-const getPaths = memoizeResult(() => {
+const getPaths = once(() => {
   const frontPetals = createPetalPlacements(0);
   const seedPath = buildCirclePath(0, -18, 1.9) + buildCirclePath(3, -9, 1.6);
   return {
     backPetals: repeatPath(PETAL_PATH, createPetalPlacements(180 / PETAL_COUNT)),
     frontPetals: repeatPath(PETAL_PATH, frontPetals),
     veins: repeatPath(PETAL_VEIN_PATH, frontPetals),
-    seeds: repeatPath(seedPath, createRadialPlacements(9))
+    seeds: buildRadialPath(seedPath, 9)
   };
 });
 

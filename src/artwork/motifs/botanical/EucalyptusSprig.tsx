@@ -1,3 +1,4 @@
+import { once } from "es-toolkit/function";
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
@@ -6,11 +7,11 @@ import { mixColors } from "../../artColors";
 import {
   buildCurvePath,
   createAlternatingPlacements,
-  getCurvePlacement,
-  type CubicCurve
+  type CubicCurve,
+  getCurvePlacement
 } from "../../paths/cubicCurve";
-import { memoizeResult } from "../../paths/memoizeResult";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement, selectByStride } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 export type EucalyptusVariety = "silverDollar" | "babyBlue" | "willow";
@@ -73,22 +74,16 @@ function buildSprigPaths({ bladePath, veinPath, count, angle, tipScale }: LeafSt
     { ...getCurvePlacement(STEM_CURVE, 1), scale: 0.9 * tipScale }
   ];
   return {
-    leftLeaves: repeatPath(
-      bladePath,
-      leaves.filter((_, index) => index % 2 === 1)
-    ),
-    rightLeaves: repeatPath(
-      bladePath,
-      leaves.filter((_, index) => index % 2 === 0)
-    ),
+    leftLeaves: repeatPath(bladePath, selectByStride(leaves, 2, 1)),
+    rightLeaves: repeatPath(bladePath, selectByStride(leaves, 2, 0)),
     veins: repeatPath(veinPath, leaves)
   };
 }
 
 const PATH_GETTERS: Record<EucalyptusVariety, () => SprigPaths> = {
-  silverDollar: memoizeResult(() => buildSprigPaths(SILVER_DOLLAR_LEAF)),
-  babyBlue: memoizeResult(() => buildSprigPaths(BABY_BLUE_LEAF)),
-  willow: memoizeResult(() => buildSprigPaths(WILLOW_LEAF))
+  silverDollar: once(() => buildSprigPaths(SILVER_DOLLAR_LEAF)),
+  babyBlue: once(() => buildSprigPaths(BABY_BLUE_LEAF)),
+  willow: once(() => buildSprigPaths(WILLOW_LEAF))
 };
 
 /** A eucalyptus sprig, up to 140 wide and 295 tall, rising from the origin and curving right. */

@@ -1,9 +1,10 @@
+import { once } from "es-toolkit/function";
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import { createAlternatingPlacements, type CubicCurve } from "../../paths/cubicCurve";
-import { memoizeResult } from "../../paths/memoizeResult";
-import { repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type FernsProps = { placements: readonly Placement[]; color: string };
 
@@ -16,7 +17,7 @@ const STEM_CURVE: CubicCurve = [
 const STEM_PATH = "M-1.2 0C-7-70-5-140 15-200C-3-140-5-70 1.2 0Z";
 const LEAFLET_PATH = "M0 0Q-10-18 1-42Q9-18 0 0Z";
 
-const getFrondPath = memoizeResult(() => {
+const getFrondPath = once(() => {
   const leaflets = createAlternatingPlacements(STEM_CURVE, {
     count: 26,
     range: [0.16, 0.97],

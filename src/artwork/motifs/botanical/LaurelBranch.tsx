@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { RoundStroke } from "../RoundStroke";
 import { LaurelLeaves } from "./LaurelLeaves";
 import { convertRadiansToDegrees, rotateVector } from "../../../services/geometry/rotation";
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement, selectByStride } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
+import { RoundStroke } from "../RoundStroke";
 
 type LaurelBranchProps = {
   placement: Placement;
@@ -52,7 +53,7 @@ export function LaurelBranch({
   const nodes = Array.from({ length: NODE_COUNT }, (_, index) =>
     getNode(index / (NODE_COUNT - 1), radiusX, radiusY)
   );
-  const berryNodes = nodes.slice(2, -1).filter((_, index) => index % 2 === 0);
+  const berryNodes = selectByStride(nodes.slice(2, -1), 2, 0);
   const tip = getNode(1, radiusX, radiusY);
   const stemPath = `M0 ${radiusY}A${radiusX} ${radiusY} 0 0 0 ${tip.x} ${tip.y}`;
   const buildBerriesPath = (x: number, y: number, radius: number): string =>

@@ -3,8 +3,8 @@ import { G } from "react-native-svg";
 
 import { LaurelBranch } from "./LaurelBranch";
 import type { ArtColors } from "../../../types/artwork";
-import { formatTransform, type Placement } from "../../paths/placement";
-import { RibbonBow } from "../ornaments/RibbonBow";
+import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
+import { Bow } from "../ornaments/Bow";
 import { FacetedStars } from "../sky/FacetedStars";
 
 type LaurelWreathProps = {
@@ -20,10 +20,10 @@ export function LaurelWreath({ placement, ...branchProps }: LaurelWreathProps): 
   const { radiusY, colors } = branchProps;
   return (
     <G transform={formatTransform(placement)}>
-      <LaurelBranch placement={{ x: 0, y: 0 }} {...branchProps} />
+      <LaurelBranch placement={ORIGIN} {...branchProps} />
       <LaurelBranch placement={{ x: 0, y: 0, isMirrored: true }} {...branchProps} />
       <FacetedStars placements={[{ x: 0, y: 10 - radiusY, scale: 1.15 }]} ramp={colors.gold} />
-      <RibbonBow placement={{ x: 0, y: radiusY }} ramp={colors.petal} />
+      <Bow hasLongTails placement={{ x: 0, y: radiusY, scale: 1.5 }} ramp={colors.petal} />
     </G>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
-import { repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type LeavesProps = { placements: readonly Placement[]; ramp: ColorRamp };
 

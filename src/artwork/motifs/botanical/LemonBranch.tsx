@@ -6,7 +6,8 @@ import { Leaves } from "./Leaves";
 import { Lemon } from "./Lemon";
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 /** The parts of one branch, in drawing order. */

@@ -1,9 +1,10 @@
+import { once } from "es-toolkit/function";
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { memoizeResult } from "../../paths/memoizeResult";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type LupineProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
@@ -15,7 +16,7 @@ const SIDE_FLORETS_PATH =
 const FLORET_SHADES_PATH = "M0 0C-12 4-36 0-38-17Q-22-12 0 0ZM0 0Q22-13 38-19C36-2 12 4 0 0Z";
 const FRONT_FLORET_PATH = "M0 6C-15-2-13-21 0-23C13-21 15-2 0 6Z";
 
-const getPaths = memoizeResult(() => {
+const getPaths = once(() => {
   const whorls = Array.from({ length: WHORL_COUNT }, (_, index) => ({
     x: 0.12 * index ** 2,
     y: index ** 2 - 32 * index,

@@ -1,10 +1,11 @@
+import { once } from "es-toolkit/function";
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { memoizeResult } from "../../paths/memoizeResult";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type PeonyProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
@@ -24,7 +25,7 @@ function createFanPlacements(rotations: readonly number[], y: number, scale: num
   return rotations.map((rotation) => ({ x: 0, y, rotation, scale }));
 }
 
-const getPaths = memoizeResult(() => {
+const getPaths = once(() => {
   const outerPetals = createFanPlacements([-154, -103, -50, 2, 53, 104, 156], 0, 1);
   const middlePetals = createFanPlacements([-128, -72, -25, 27, 74, 128, 180], -2, 0.78);
   const innerPetals = createFanPlacements([-48, 0, 48], 4, 0.62);

@@ -1,15 +1,11 @@
+import { once } from "es-toolkit/function";
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { memoizeResult } from "../../paths/memoizeResult";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { createRadialPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type PoppyProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
@@ -35,7 +31,7 @@ const SIDE_PETALS: Placement[] = [
   { x: 0, y: 0, rotation: 114 }
 ];
 
-const getPaths = memoizeResult(() => {
+const getPaths = once(() => {
   const stamens = createRadialPlacements(9);
   const antherPath = buildCirclePath(0, -33, 2.7) + buildCirclePath(9, -25, 2.2);
   return {
@@ -44,7 +40,7 @@ const getPaths = memoizeResult(() => {
     creases: repeatPath(CREASE_PATH, [...BACK_PETALS, ...SIDE_PETALS]),
     blotch: repeatPath(BLOTCH_PATH, stamens),
     anthersAndCapsule: repeatPath(antherPath, stamens) + buildCirclePath(0, 0, 16),
-    capsuleRays: repeatPath(CAPSULE_RAY_PATH, createRadialPlacements(7))
+    capsuleRays: buildRadialPath(CAPSULE_RAY_PATH, 7)
   };
 });
 

@@ -3,12 +3,8 @@ import { G, Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { createRadialPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 
 type RoseProps = { placement: Placement; ramp: ColorRamp };
 
@@ -30,10 +26,7 @@ export function Rose({ placement, ramp }: RoseProps): ReactNode {
   const middlePetals = createRadialPlacements(5, 38).map((petal) => ({ ...petal, scale: 0.82 }));
   return (
     <G transform={formatTransform(placement)}>
-      <Path
-        d={repeatPath(PETAL_PATH, createRadialPlacements(5))}
-        fill={mixColors(ramp.base, ramp.dark, 0.7)}
-      />
+      <Path d={buildRadialPath(PETAL_PATH, 5)} fill={mixColors(ramp.base, ramp.dark, 0.7)} />
       <Path d={repeatPath(PETAL_PATH, middlePetals)} fill={mixColors(ramp.dark, ramp.deep, 0.45)} />
       <Path d={CUP_PATH} fill={ramp.base} />
       <Path d={OPENING_PATH} fill={ramp.deep} />

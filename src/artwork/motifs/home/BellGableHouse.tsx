@@ -6,8 +6,8 @@ import type { HouseProps } from "./houseProps";
 import { HouseWall } from "./HouseWall";
 import { LitWindows } from "./LitWindows";
 import { WindowBoxes } from "./WindowBoxes";
-import { formatTransform, repeatPath } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 const WALL_PATH = "M-80 0V-250C-50-252-40-276-40-306C-40-352 40-352 40-306C40-276 50-252 80-250V0Z";
@@ -35,18 +35,10 @@ export function BellGableHouse({ placement, wallRamp, trimRamp, colors }: HouseP
   return (
     <G transform={formatTransform(placement)}>
       <HouseWall outlinePath={WALL_PATH} width={160} height={250} ramp={wallRamp} />
-      <RoundStroke
-        d={repeatPath(COPING_PATH, MIRRORED_PAIR)}
-        stroke={wallRamp.deep}
-        strokeWidth={7}
-      />
+      <RoundStroke d={buildSymmetricPath(COPING_PATH)} stroke={wallRamp.deep} strokeWidth={7} />
       <LitWindows placements={WINDOWS} shape="arch" {...windowProps} />
       <LitWindows placements={[{ x: 0, y: -294 }]} shape="round" {...windowProps} />
-      <RoundStroke
-        d={repeatPath(RAILING_PATH, MIRRORED_PAIR)}
-        stroke={colors.black}
-        strokeWidth={2.2}
-      />
+      <RoundStroke d={buildSymmetricPath(RAILING_PATH)} stroke={colors.black} strokeWidth={2.2} />
       <Path d={BALCONY_PATH} fill={colors.white} />
       <WindowBoxes
         placements={BOXES}

@@ -3,12 +3,8 @@ import { G, Path } from "react-native-svg";
 
 import { WindowBoxes } from "./WindowBoxes";
 import type { ArtColors } from "../../../types/artwork";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 
@@ -23,7 +19,7 @@ const BASKET_PATH = "M26-70H50L47-53H29Z";
 /** A bicycle with a basket of flowers, 120 wide and 80 tall, standing centered on the origin. */
 export function Bicycle({ placement, frameColor, colors }: BicycleProps): ReactNode {
   const { black, gold, white } = colors;
-  const spokesPath = repeatPath("M0 0V22", createRadialPlacements(10));
+  const spokesPath = buildRadialPath("M0 0V22", 10);
   return (
     <G transform={formatTransform(placement)}>
       <Path

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { HEART_PATH } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 

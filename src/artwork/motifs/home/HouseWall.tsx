@@ -3,7 +3,7 @@ import { Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
 import type { Size } from "../../../types/geometry";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
 
 /** `width` and `height` describe the rectangle below the gable. */

@@ -3,7 +3,8 @@ import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 

@@ -6,7 +6,8 @@ import type { HouseProps } from "./houseProps";
 import { HouseWall } from "./HouseWall";
 import { LitWindows } from "./LitWindows";
 import { WindowBoxes } from "./WindowBoxes";
-import { formatTransform, repeatPath } from "../../paths/placement";
+import { formatTransform } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 const WALL_PATH = "M-85 0V-200H85V0Z";

@@ -3,9 +3,9 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import type { Point } from "../../../types/geometry";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
-import { RibbonBow } from "../ornaments/RibbonBow";
+import { Bow } from "../ornaments/Bow";
 
 type MobileHangerProps = {
   halfWidth: number;
@@ -47,7 +47,7 @@ export function MobileHanger({
       <Path d={repeatPath(smallBeadsPath, beads)} fill={ramp.light} />
       <Path d={repeatPath(buildCirclePath(0, 0, 10), beads)} fill={gold.base} />
       <Path d={repeatPath(buildCirclePath(-3, -4, 3), [...beads, ...barEnds])} fill={gold.pale} />
-      <RibbonBow placement={{ x: 0, y: 0, scale: 0.44 }} ramp={ramp} />
+      <Bow placement={{ x: 0, y: 0, scale: 0.66 }} ramp={ramp} hasLongTails />
     </>
   );
 }

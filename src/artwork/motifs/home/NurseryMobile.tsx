@@ -4,7 +4,8 @@ import { G, Path } from "react-native-svg";
 import { MobileHanger } from "./MobileHanger";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import type { Point } from "../../../types/geometry";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { HEART_PATH } from "../../paths/shapes";
 import { Cloud } from "../sky/Cloud";
 import { FeltStar } from "../sky/FeltStar";
@@ -59,7 +60,7 @@ export function NurseryMobile({
       />
       {clouds.map((cloud) => (
         <G key={cloud.y}>
-          <Cloud placement={cloud} ramp={ramp} colors={colors} />
+          <Cloud placement={cloud} shape="round" ramp={ramp} colors={colors} />
           <SleepingFace
             placement={{ ...cloud, scale: 0.72 }}
             lineColor={colors.black}

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { createLinearPlacements } from "../../paths/linearPlacements";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { createLinearPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { PatternedShape } from "../PatternedShape";
 import { RoundStroke } from "../RoundStroke";
 

@@ -2,14 +2,15 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import { FrontDoor } from "./FrontDoor";
+import { HeartChimney } from "./HeartChimney";
 import type { HouseProps } from "./houseProps";
 import { HouseWall } from "./HouseWall";
 import { LitWindows } from "./LitWindows";
-import { WindowBoxes } from "./WindowBoxes";
-import { formatTransform, repeatPath } from "../../paths/placement";
-import { RoundStroke } from "../RoundStroke";
-import { HeartChimney } from "./HeartChimney";
 import { ScallopedRoof } from "./ScallopedRoof";
+import { WindowBoxes } from "./WindowBoxes";
+import { formatTransform } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
+import { RoundStroke } from "../RoundStroke";
 
 const WALL_PATH = "M-100 0V-232L0-320L100-232V0Z";
 const SHUTTERS_PATH = "M-32-25H-17V25H-32ZM17-25H32V25H17Z";

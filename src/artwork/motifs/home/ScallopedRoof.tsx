@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 type ScallopedRoofProps = {
@@ -24,11 +24,11 @@ export function ScallopedRoof({
   ramp,
   colors
 }: ScallopedRoofProps): ReactNode {
-  const slopesPath = repeatPath(`M0 0L${16 * scallopCount} ${14 * scallopCount}`, MIRRORED_PAIR);
+  const slopesPath = buildSymmetricPath(`M0 0L${16 * scallopCount} ${14 * scallopCount}`);
   const scallopsPath = `M0 0v9${"c-9 11 7 25 16 14".repeat(scallopCount - 1)}v-9Z`;
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={repeatPath(scallopsPath, MIRRORED_PAIR)} fill={colors.white} />
+      <Path d={buildSymmetricPath(scallopsPath)} fill={colors.white} />
       <RoundStroke d={slopesPath} stroke={ramp.deep} strokeWidth={15} />
       <RoundStroke d={slopesPath} transform="translate(0 -6)" stroke={ramp.base} strokeWidth={6} />
     </G>

@@ -6,8 +6,8 @@ import type { HouseProps } from "./houseProps";
 import { HouseWall } from "./HouseWall";
 import { LitWindows } from "./LitWindows";
 import { WindowBoxes } from "./WindowBoxes";
-import { formatTransform, repeatPath } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 const WALL_PATH = "M-80 0V-272H-60V-298H-40V-324H-19V-352H19V-324H40V-298H60V-272H80V0Z";
@@ -29,11 +29,7 @@ export function StepGableHouse({ placement, wallRamp, trimRamp, colors }: HouseP
   return (
     <G transform={formatTransform(placement)}>
       <HouseWall outlinePath={WALL_PATH} width={160} height={272} ramp={wallRamp} />
-      <Path
-        d={repeatPath(COPING_PATH, MIRRORED_PAIR)}
-        fill={wallRamp.deep}
-        stroke={wallRamp.deep}
-      />
+      <Path d={buildSymmetricPath(COPING_PATH)} fill={wallRamp.deep} stroke={wallRamp.deep} />
       <RoundStroke d={COURSES_PATH} stroke={wallRamp.pale} strokeWidth={4} />
       <LitWindows placements={WINDOWS} shape="sash" {...windowProps} />
       <LitWindows placements={[{ x: 0, y: -296, scale: 0.8 }]} shape="arch" {...windowProps} />

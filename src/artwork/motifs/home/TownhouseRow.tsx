@@ -7,9 +7,9 @@ import { MansardHouse } from "./MansardHouse";
 import { StepGableHouse } from "./StepGableHouse";
 import { StreetLamp } from "./StreetLamp";
 import type { ArtColors } from "../../../types/artwork";
+import { createLightRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { CatSilhouette } from "../animals/CatSilhouette";
-import { createLightRamp } from "../botanical/derivedRamps";
 import { StreetTree } from "../botanical/StreetTree";
 
 type TownhouseRowProps = {

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { createRadialPlacements, repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type WindowBoxesProps = {
@@ -29,7 +30,7 @@ export function WindowBoxes({
   flowerColor,
   colors
 }: WindowBoxesProps): ReactNode {
-  const petalsPath = repeatPath("M0 0C-6-7 6-7 0 0Z", createRadialPlacements(5));
+  const petalsPath = buildRadialPath("M0 0C-6-7 6-7 0 0Z", 5);
   const centersPath = repeatPath(buildCirclePath(0, 0, 1.5), FLOWERS);
   return (
     <>

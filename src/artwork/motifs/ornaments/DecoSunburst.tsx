@@ -1,9 +1,9 @@
-import { useId, type ReactNode } from "react";
+import { type ReactNode, useId } from "react";
 import { ClipPath, Defs, G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import type { Point } from "../../../types/geometry";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type DecoSunburstProps = { center: Point; clipPathData: string; colors: ArtColors };
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 type FlourishProps = { placement: Placement; color: string };
@@ -16,7 +16,7 @@ export function Flourish({ placement, color }: FlourishProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
       <RoundStroke
-        d={repeatPath(SCROLL_PATH, MIRRORED_PAIR)}
+        d={buildSymmetricPath(SCROLL_PATH)}
 
         stroke={color}
         strokeWidth={2.6}

@@ -5,7 +5,7 @@ import { DecoFans } from "./DecoFans";
 import { insetRect } from "../../../services/geometry/rects";
 import type { ArtColors } from "../../../types/artwork";
 import type { Rect } from "../../../types/geometry";
-import { buildPolygonPath } from "../../paths/polygonPath";
+import { buildPolygonPath } from "../../paths/shapes";
 
 type SteppedBorderProps = { rect: Rect; colors: ArtColors };
 

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { buildCurvePath, getCurvePlacement, type CubicCurve } from "../../paths/cubicCurve";
-import { repeatPath } from "../../paths/placement";
+import { buildCurvePath, createCurvePlacements, type CubicCurve } from "../../paths/cubicCurve";
+import { selectByStride } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, HEART_PATH } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 
@@ -26,10 +27,11 @@ const DOTS = [
 /** Patterned flags along `curve`, which runs left to right. A flag is 76 by 94 at scale 1. */
 export function Bunting({ curve, flagCount, flagScale, colors }: BuntingProps): ReactNode {
   const { petal, gold, foliage, white } = colors;
-  const flags = Array.from({ length: flagCount }, (_, index) => {
-    const { x, y, rotation } = getCurvePlacement(curve, (index + 0.5) / flagCount);
-    return { x, y, rotation: rotation - 90, scale: flagScale };
-  });
+  const flags = createCurvePlacements(curve, flagCount).map((flag) => ({
+    ...flag,
+    rotation: flag.rotation - 90,
+    scale: flagScale
+  }));
   const heartPath = repeatPath(HEART_PATH, [{ x: 0, y: 34, scale: 1.5 }]);
   const dotsPath = repeatPath(buildCirclePath(0, 0, 4.5), DOTS);
   const flagStyles = [
@@ -46,7 +48,7 @@ export function Bunting({ curve, flagCount, flagScale, colors }: BuntingProps): 
   return (
     <>
       {flagStyles.map(({ shape, fill, pattern, patternFill }, styleIndex) => {
-        const placements = flags.filter((_, index) => index % flagStyles.length === styleIndex);
+        const placements = selectByStride(flags, flagStyles.length, styleIndex);
         return (
           <G key={styleIndex}>
             <Path d={repeatPath(shape, placements)} fill={fill} />

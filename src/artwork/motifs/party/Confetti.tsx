@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { repeatPath, type Placement } from "../../paths/placement";
+import { type Placement, selectByStride } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type ConfettiProps = { placements: readonly Placement[]; colors: ArtColors };
 
@@ -17,7 +18,7 @@ const PIECE_PATHS = [STRIP_PATH, DISC_PATH, TWINKLE_PATH, SPECK_PATH, TWIST_PATH
 export function Confetti({ placements, colors }: ConfettiProps): ReactNode {
   const fills = [colors.petal.base, colors.gold.base, colors.foliage.base, colors.petal.light];
   return fills.map((fill, fillIndex) => {
-    const pieces = placements.filter((_, index) => index % fills.length === fillIndex);
+    const pieces = selectByStride(placements, fills.length, fillIndex);
     const pathData = PIECE_PATHS.map((piecePath, shapeIndex) =>
       repeatPath(
         piecePath,

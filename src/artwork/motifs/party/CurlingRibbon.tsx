@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
-import { formatTransform, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement, selectByStride } from "../../paths/placement";
 
-type CurlingRibbonProps = { placement: Placement; ramp: ColorRamp; length: number };
+type CurlingRibbonProps = { placement: Placement; ramp: ColorRamp; length: number; width?: number };
 
 /** The left or right extreme of one turn of the helix, and the ribbon's height there. */
 type Fold = { x: number; y: number; height: number };
@@ -12,7 +12,7 @@ type Fold = { x: number; y: number; height: number };
 const HALF_TURN_LENGTH = 30;
 const MAX_RADIUS = 17;
 
-function createFolds(length: number): Fold[] {
+function createFolds(length: number, width: number): Fold[] {
   const halfTurnCount = Math.max(4, Math.round(length / HALF_TURN_LENGTH));
   return Array.from({ length: halfTurnCount + 1 }, (_, index) => {
     const progress = index / halfTurnCount;
@@ -21,8 +21,8 @@ function createFolds(length: number): Fold[] {
     return {
       x: Math.round(sway + (index % 2 === 0 ? radius : -radius)),
       // The exponent stretches the first turns, as the ribbon's weight would.
-      y: Math.round((length - 11) * progress ** 0.8),
-      height: Math.min(11, 4 + 3 * index)
+      y: Math.round((length - width) * progress ** 0.8),
+      height: Math.round(width * Math.min(1, 0.36 + 0.28 * index))
     };
   });
 }
@@ -38,19 +38,28 @@ function buildHalfTurnPath(start: Fold, end: Fold): string {
   ].join("");
 }
 
-/** A two-sided ribbon that spirals down from the origin to y = `length`, about 50 wide. */
-export function CurlingRibbon({ placement, ramp, length }: CurlingRibbonProps): ReactNode {
-  const folds = createFolds(length);
+function buildFacePath(folds: readonly Fold[], face: "front" | "back"): string {
   const halfTurns = folds.flatMap((fold, index) => {
     const nextFold = folds[index + 1];
     return nextFold ? [buildHalfTurnPath(fold, nextFold)] : [];
   });
-  const backPath = halfTurns.filter((_, index) => index % 2 === 1).join("");
-  const frontPath = halfTurns.filter((_, index) => index % 2 === 0).join("");
+  return selectByStride(halfTurns, 2, face === "front" ? 0 : 1).join("");
+}
+
+/** A two-sided ribbon that spirals down from the origin to y = `length`, about 50 wide. */
+export function CurlingRibbon({
+  placement,
+  ramp,
+  length,
+  width = 11
+}: CurlingRibbonProps): ReactNode {
+  const folds = createFolds(length, width);
+  const upperEdge = folds.map((fold) => ({ ...fold, height: fold.height / 4 }));
   return (
     <G transform={formatTransform(placement)} strokeWidth={2} strokeLinejoin="round">
-      <Path d={backPath} fill={ramp.light} stroke={ramp.light} />
-      <Path d={frontPath} fill={ramp.base} stroke={ramp.base} />
+      <Path d={buildFacePath(folds, "back")} fill={ramp.deep} />
+      <Path d={buildFacePath(folds, "front")} fill={ramp.base} stroke={ramp.base} />
+      <Path d={buildFacePath(upperEdge, "front")} fill={ramp.light} />
     </G>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { GiftBow } from "./GiftBow";
 import type { ColorRamp } from "../../../types/artwork";
 import type { Size } from "../../../types/geometry";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { SPARKLE_PATH } from "../../paths/shapes";
+import { Bow } from "../ornaments/Bow";
 
 const MARK_PATHS = {
   dots: "M-6 0C-6-8 6-8 6 0C6 8-6 8-6 0Z",
@@ -63,7 +64,7 @@ export function Gift({
       <Path d={`M-7 0V${-height}h4V0Z`} fill={ribbonRamp.light} />
       <Path d={shadePath} fill={ramp.deep} fillOpacity={0.35} />
       {hasBow && (
-        <GiftBow
+        <Bow
           placement={{ x: 0, y: -height - 7, scale: width / BOW_REFERENCE_WIDTH }}
           ramp={ribbonRamp}
         />

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
+import { createWhiteRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { createWhiteRamp } from "../botanical/derivedRamps";
 
 type InstantPrintProps = PropsWithChildren<{
   placement: Placement;

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { getCurvePlacement, type CubicCurve } from "../../paths/cubicCurve";
-import { repeatPath } from "../../paths/placement";
+import { type CubicCurve, getCurvePlacement } from "../../paths/cubicCurve";
+import { selectByStride } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type PaperChainProps = { curve: CubicCurve; linkCount: number; colors: ArtColors };
 
@@ -23,7 +24,7 @@ export function PaperChain({ curve, linkCount, colors }: PaperChainProps): React
     { remainder: 3, pathData: EDGE_LINK_PATH, fill: colors.petal.light }
   ];
   return layers.map(({ remainder, pathData, fill }) => {
-    const layerLinks = links.filter((_, index) => index % layers.length === remainder);
+    const layerLinks = selectByStride(links, layers.length, remainder);
     return <Path key={remainder} d={repeatPath(pathData, layerLinks)} fill={fill} />;
   });
 }

@@ -2,12 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { createRadialPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type PartyHatProps = {

@@ -2,12 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath } from "../../paths/repeatPath";
 
 type StarBalloonProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
@@ -33,11 +29,7 @@ export function StarBalloon({ placement, ramp, colors }: StarBalloonProps): Reac
       <Path d={BODY_PATH} fill={ramp.base} />
       <Path d={SHADE_PATH} fill={ramp.dark} />
       <Path d={SHEEN_PATH} fill={ramp.light} fillOpacity={0.8} />
-      <Path
-        d={repeatPath(CREASES_PATH, createRadialPlacements(5))}
-        stroke={ramp.dark}
-        strokeWidth={2}
-      />
+      <Path d={buildRadialPath(CREASES_PATH, 5)} stroke={ramp.dark} strokeWidth={2} />
       <Path d={GLINT_PATH} fill={colors.white} />
     </G>
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { LightGlows } from "./LightGlows";
 import type { ArtColors } from "../../../types/artwork";
-import { buildCurvePath, getCurvePlacement, type CubicCurve } from "../../paths/cubicCurve";
-import { repeatPath } from "../../paths/placement";
+import { buildCurvePath, createCurvePlacements, type CubicCurve } from "../../paths/cubicCurve";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
+import { LightGlows } from "../sky/LightGlows";
 
 type StringLightsProps = {
   curve: CubicCurve;
@@ -28,8 +28,8 @@ export function StringLights({
   colors
 }: StringLightsProps): ReactNode {
   const { gold, foliage, isDark } = colors;
-  const bulbs = Array.from({ length: bulbCount }, (_, index) => ({
-    ...getCurvePlacement(curve, (index + 0.5) / bulbCount),
+  const bulbs = createCurvePlacements(curve, bulbCount).map((bulb, index) => ({
+    ...bulb,
     rotation: 7 * Math.sin(2.2 * index),
     scale: bulbScale
   }));

@@ -1,4 +1,5 @@
-import { createRadialPlacements, repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, HEART_PATH, SPARKLE_PATH } from "../../paths/shapes";
 
 export type BalloonPattern = "dots" | "stripes" | "panels" | "sparkles" | "hearts" | "daisies";
@@ -67,7 +68,7 @@ export function buildBalloonPatternPath(pattern: BalloonPattern): string {
       return repeatPath(HEART_PATH, createMarkPlacements(SPARSE_ROWS, 1.3));
     case "daisies":
       return repeatPath(
-        repeatPath(DAISY_PETAL_PATH, createRadialPlacements(6)),
+        buildRadialPath(DAISY_PETAL_PATH, 6),
         createMarkPlacements(SPARSE_ROWS, 1.05)
       );
   }

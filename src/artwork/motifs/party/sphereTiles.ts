@@ -1,6 +1,6 @@
 import { rotateVector } from "../../../services/geometry/rotation";
 import type { Point } from "../../../types/geometry";
-import { buildPolygonPath } from "../../paths/polygonPath";
+import { buildPolygonPath } from "../../paths/shapes";
 
 export type SphereTile = { center: Point; pathData: string };
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type DistantBirdsProps = { placement: Placement; color: string };
 

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
-import { createRadialPlacements, repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 
 type FacetedStarsProps = { placements: readonly Placement[]; ramp: ColorRamp };
 
@@ -13,7 +14,7 @@ const HIGHLIGHT_PATH = "M0 0V-50L-12.9-17.8ZM0 0L47.6-15.5L12.9-17.8Z";
 
 /** Beveled five-pointed stars of radius 50, each centered on its placement. */
 export function FacetedStars({ placements, ramp }: FacetedStarsProps): ReactNode {
-  const facetsPath = repeatPath(FACET_PATH, createRadialPlacements(5));
+  const facetsPath = buildRadialPath(FACET_PATH, 5);
   return (
     <>
       <Path d={repeatPath(STAR_PATH, placements)} fill={ramp.light} />

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { formatTransform, type Placement } from "../../paths/placement";
+import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
+import { buildArchPath } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 
 type RainbowProps = {
@@ -17,10 +18,8 @@ const BAND_WIDTH = 9;
 
 /** Three bands from radius 100 to radius 127, arched over the origin. */
 export function Rainbow({ placement, colors, legLength }: RainbowProps): ReactNode {
-  const buildBandPath = (index: number): string => {
-    const radius = INNER_RADIUS + (index + 0.5) * BAND_WIDTH;
-    return `M${-radius} ${legLength}V0A${radius} ${radius} 0 0 1 ${radius} 0V${legLength}`;
-  };
+  const buildBandPath = (index: number): string =>
+    buildArchPath(ORIGIN, INNER_RADIUS + (index + 0.5) * BAND_WIDTH, legLength);
   return (
     <G transform={formatTransform(placement)}>
       {[colors.foliage.base, colors.gold.light, colors.petal.light].map((color, index) => (

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
-import { type Placement, repeatPath } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 type RaindropsProps = { placements: readonly Placement[]; ramp: ColorRamp };

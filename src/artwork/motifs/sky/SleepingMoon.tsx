@@ -4,12 +4,8 @@ import { G, Path } from "react-native-svg";
 import { SleepingFace } from "./SleepingFace";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type SleepingMoonProps = { placement: Placement; capRamp: ColorRamp; colors: ArtColors };
@@ -40,7 +36,7 @@ const CAP_RIBS_PATH =
 /** A crescent of radius 100 about the origin, open to the upper right. Its cap reaches y = -126. */
 export function SleepingMoon({ placement, capRamp, colors }: SleepingMoonProps): ReactNode {
   const { gold, white } = colors;
-  const pompomPath = repeatPath(buildCirclePath(0, -5, 5.5), createRadialPlacements(7));
+  const pompomPath = buildRadialPath(buildCirclePath(0, -5, 5.5), 7);
   return (
     <G transform={formatTransform(placement)}>
       <Path d={CRESCENT_PATH} fill={gold.pale} />

@@ -4,9 +4,9 @@ import { Circle, G, Path } from "react-native-svg";
 import { SunRays } from "./SunRays";
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, type Placement } from "../../paths/placement";
+import { getRedRamp } from "../../derivedRamps";
+import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
 import { buildCirclePath } from "../../paths/shapes";
-import { getRedRamp } from "../redRamp";
 import { RoundStroke } from "../RoundStroke";
 
 type SmilingSunProps = { placement: Placement; colors: ArtColors };
@@ -24,7 +24,7 @@ export function SmilingSun({ placement, colors }: SmilingSunProps): ReactNode {
   const redRamp = getRedRamp(colors);
   return (
     <G transform={formatTransform(placement)}>
-      <SunRays placement={{ x: 0, y: 0 }} colors={colors} />
+      <SunRays placement={ORIGIN} colors={colors} />
       <Circle r={100} fill={gold.base} stroke={gold.pale} strokeWidth={3} />
       <Path d={LIT_SIDE_PATH} fill={mixColors(gold.base, gold.light, 0.55)} />
       <RoundStroke d={SHINE_PATH} stroke={gold.pale} strokeWidth={5} />

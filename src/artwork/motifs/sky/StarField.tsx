@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { Rect } from "../../../types/geometry";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
 

@@ -3,14 +3,10 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { getRedRamp } from "../../derivedRamps";
+import { createRadialPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
-import { getRedRamp } from "../redRamp";
 
 type SunRaysProps = { placement: Placement; colors: ArtColors };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { createCrustRamp } from "./crustRamp";
 import type { ArtColors } from "../../../types/artwork";
-import { createLinearPlacements } from "../../paths/linearPlacements";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { createCrustRamp } from "../../derivedRamps";
+import { createLinearPlacements, formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
+import { Flames } from "./Flames";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { LightGlows } from "../party/LightGlows";
 import { RoundStroke } from "../RoundStroke";
+import { LightGlows } from "../sky/LightGlows";
 
 type CandlestickProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
 
@@ -13,8 +14,6 @@ const HOLDER_PATH =
 const HOLDER_SHINE_PATH = "M-20-4Q-10-8-6-14M-5-33V-39M-6-80V-87";
 const WAX_PATH = "M-10-92L-8-208Q0-204 8-211L10-92Z";
 const DRIP_PATH = "M-8-208Q0-204 8-211L9-190Q6-184 3-190Q0-196-2-188V-172Q-6-164-9-172Z";
-const FLAME_PATH = "M2-256C3-243 12-236 11-225C10-210-11-210-11-225C-11-236-3-244 2-256Z";
-const FLAME_CORE_PATH = "M0-236C9-222 5-215 0-215C-5-215-9-222 0-236Z";
 
 /** A lit taper in a brass holder, 64 wide and 256 tall, standing on the origin. Its glow ends at y = -296. */
 export function Candlestick({ placement, ramp, colors }: CandlestickProps): ReactNode {
@@ -24,8 +23,8 @@ export function Candlestick({ placement, ramp, colors }: CandlestickProps): Reac
       <LightGlows centers={[{ x: 0, y: -230 }]} radius={66} color={gold.base} />
       <Path d={WAX_PATH} fill={ramp.base} />
       <Path d={DRIP_PATH} fill={ramp.pale} />
-      <Path d={HOLDER_PATH + FLAME_PATH} fill={gold.base} />
-      <Path d={FLAME_CORE_PATH} fill={colors.white} />
+      <Path d={HOLDER_PATH} fill={gold.base} />
+      <Flames placements={[{ x: 0, y: -214 }]} colors={colors} />
       <RoundStroke d={HOLDER_SHINE_PATH} stroke={gold.pale} strokeWidth={3} />
       <RoundStroke d="M0-207V-217M-12-75H12M-5-25H5M-4-47H4" stroke={gold.deep} strokeWidth={2} />
     </G>

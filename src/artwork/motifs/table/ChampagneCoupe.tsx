@@ -3,9 +3,9 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildSymmetricPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
 import { RoundStroke } from "../RoundStroke";
 
 type ChampagneCoupeProps = { placement: Placement; colors: ArtColors };
@@ -43,11 +43,7 @@ export function ChampagneCoupe({ placement, colors }: ChampagneCoupeProps): Reac
       <Path d={CHAMPAGNE_PATH} fill={gold.base} />
       <Path d={CHAMPAGNE_SHADE_PATH} fill={gold.dark} />
       <Path d={FOAM_PATH} fill={gold.pale} />
-      <RoundStroke
-        d={repeatPath(FACETS_PATH, MIRRORED_PAIR)}
-        stroke={gold.pale}
-        strokeWidth={1.6}
-      />
+      <RoundStroke d={buildSymmetricPath(FACETS_PATH)} stroke={gold.pale} strokeWidth={1.6} />
       <Path d={repeatPath(buildCirclePath(0, 0, 1), BUBBLES)} fill={white} />
       <RoundStroke d={SHEEN_PATH} stroke={white} strokeWidth={4} strokeOpacity={0.8} />
       <RoundStroke d={GILDING_PATH} stroke={gold.base} strokeWidth={5} />

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { Circle, G, Path } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { formatTransform, type Placement, repeatPath } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { Bow } from "../ornaments/Bow";
 import { RoundStroke } from "../RoundStroke";
 
 type ChampagneFluteProps = { placement: Placement; ribbonRamp: ColorRamp; colors: ArtColors };
@@ -14,7 +15,6 @@ const BOWL_PATH = "M-22-148H22C32-104 28-56 0-52C-28-56-32-104-22-148Z";
 const WINE_PATH = "M-21.5-122L20-131C27-94 22-60 0-57C-21-60-26-92-21.5-122Z";
 const WINE_SHADE_PATH = "M11-129L20-131C27-94 22-60 0-57C14-72 16-100 11-129Z";
 const HIGHLIGHT_PATH = "M-14-138Q-18-120-17-102";
-const RIBBON_PATH = "M0-38C12-56 30-52 27-40C26-32 14-33 6-35L21-20L12-17Z";
 
 const BUBBLE_PLACEMENTS = [
   { x: 0, y: -114 },
@@ -39,8 +39,7 @@ export function ChampagneFlute({ placement, ribbonRamp, colors }: ChampagneFlute
       <Path d={WINE_SHADE_PATH} fill={colors.gold.dark} />
       <RoundStroke d={HIGHLIGHT_PATH} stroke={colors.white} strokeWidth={4} />
       <Path d={repeatPath(buildCirclePath(0, 0, 2.8), BUBBLE_PLACEMENTS)} fill={colors.gold.pale} />
-      <Path d={repeatPath(RIBBON_PATH, MIRRORED_PAIR)} fill={ribbonRamp.base} />
-      <Circle cy={-38} r={5} fill={ribbonRamp.dark} />
+      <Bow placement={{ x: 0, y: -36, scale: 0.36 }} ramp={ribbonRamp} />
     </G>
   );
 }

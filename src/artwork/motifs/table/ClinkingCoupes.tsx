@@ -4,7 +4,8 @@ import { G, Path } from "react-native-svg";
 import { ChampagneBubbles } from "./ChampagneBubbles";
 import { ChampagneCoupe } from "./ChampagneCoupe";
 import type { ArtColors } from "../../../types/artwork";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { SPARKLE_PATH } from "../../paths/shapes";
 
 type ClinkingCoupesProps = { placement: Placement; colors: ArtColors };

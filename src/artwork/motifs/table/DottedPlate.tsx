@@ -2,12 +2,8 @@ import type { ReactNode } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type DottedPlateProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
@@ -19,10 +15,7 @@ export function DottedPlate({ placement, ramp, colors }: DottedPlateProps): Reac
       <Circle cx={2} cy={4} r={100} fill={colors.black} fillOpacity={0.16} />
       <Circle r={100} fill={ramp.base} />
       <Circle r={82} fill={colors.white} stroke={ramp.pale} strokeWidth={4} />
-      <Path
-        d={repeatPath(buildCirclePath(0, -92, 2.6), createRadialPlacements(36))}
-        fill={colors.white}
-      />
+      <Path d={buildRadialPath(buildCirclePath(0, -92, 2.6), 36)} fill={colors.white} />
     </G>
   );
 }

@@ -1,18 +1,13 @@
 import type { ReactNode } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
-import { createCrustRamp } from "./crustRamp";
 import type { ArtColors } from "../../../types/artwork";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { createCrustRamp, getRedRamp } from "../../derivedRamps";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
 import { buildCirclePath } from "../../paths/shapes";
 import { PatternedShape } from "../PatternedShape";
-import { getRedRamp } from "../redRamp";
 import { RoundStroke } from "../RoundStroke";
 
 type LatticePieProps = { placement: Placement; colors: ArtColors };
@@ -62,13 +57,13 @@ export function LatticePie({ placement, colors }: LatticePieProps): ReactNode {
         <Path d={buildDotsPath(1, 19)} fill={colors.white} />
       </PatternedShape>
       <Path
-        d={repeatPath(CRIMP_PATH, createRadialPlacements(30))}
+        d={buildRadialPath(CRIMP_PATH, 30)}
         fill={crust.base}
         stroke={crust.dark}
         strokeWidth={1.2}
       />
       <RoundStroke
-        d={repeatPath(CRIMP_SHINE_PATH, createRadialPlacements(30))}
+        d={buildRadialPath(CRIMP_SHINE_PATH, 30)}
         stroke={crust.light}
         strokeWidth={3.4}
       />

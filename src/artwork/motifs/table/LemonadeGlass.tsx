@@ -2,12 +2,8 @@ import type { ReactNode } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { Leaves } from "../botanical/Leaves";
 import { RoundStroke } from "../RoundStroke";
 
@@ -42,7 +38,7 @@ export function LemonadeGlass({ placement, colors }: LemonadeGlassProps): ReactN
       />
       <G transform={formatTransform({ x: -26, y: -18 })}>
         <Circle r={45} fill={white} stroke={gold.base} strokeWidth={7} />
-        <Path d={repeatPath(LEMON_SEGMENT_PATH, createRadialPlacements(8))} fill={gold.base} />
+        <Path d={buildRadialPath(LEMON_SEGMENT_PATH, 8)} fill={gold.base} />
       </G>
       <Leaves placements={MINT_PLACEMENTS} ramp={foliage} />
       <RoundStroke d={STRAW_PATH} stroke={colors.petal.base} strokeWidth={15} />

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path, Rect } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { formatTransform, type Placement, repeatPath } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 type MacaronProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 type PearsProps = { placements: readonly Placement[]; colors: ArtColors };

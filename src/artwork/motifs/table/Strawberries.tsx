@@ -2,35 +2,51 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { mixColors } from "../../artColors";
-import { repeatPath, type Placement } from "../../paths/placement";
-import { getRedRamp } from "../redRamp";
-import { RoundStroke } from "../RoundStroke";
+import { getRedRamp } from "../../derivedRamps";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type StrawberriesProps = { placements: readonly Placement[]; colors: ArtColors };
 
-const BERRY_PATH = "M0-34C18-44 42-34 41-10C40 16 16 48 0 50C-16 48-40 16-41-10C-42-34-18-44 0-34Z";
-const SHADE_PATH = "M28-35C37-30 42-22 41-10C40 16 16 48 0 50C-4 49-8 47-12 43C12 36 36-4 28-35Z";
-const SEEDS_PATH = "M-28-12v4M-10-8v4M9-8v4M27-12v4M-20 6v4M0 9v4M19 6v4M-10 23v4M9 23v4M0 37v3";
+const FRUIT_PATH = "M0-50C40-68 80-44 74 0C68 44 24 94 0 94C-24 94-68 44-74 0C-80-44-40-68 0-50Z";
+const LIT_SIDE_PATH =
+  "M0-50C18-58 36-58 49-51C72-10 40 56-14 90C-38 76-69 36-74 0C-80-44-40-68 0-50Z";
+const SEED_PATH = "M0-6Q7 6 0 6Q-7 6 0-6Z";
+const HIGHLIGHT_PATH = "M-58 10C-70-10-66-32-52-38C-58-24-60-10-58 10Z";
+const STALK_PATH = "M-4-56Q-6-80 9-93Q17-94 15-87Q3-76 4-56Z";
 const CALYX_PATH =
-  "M-3-40L-1-56H5L4-40C12-47 22-46 29-41C23-37 18-35 13-35C20-31 24-25 24-19C16-19 9-23 5-28C6-22 4-16 0-12C-5-16-7-22-6-28C-10-23-17-19-25-20C-24-26-20-31-14-35C-19-35-25-38-29-42C-21-47-11-46-3-40Z";
+  "M0-64C-14-78-34-76-42-72L-28-60C-46-60-60-50-64-40C-50-36-38-38-28-42C-34-32-32-22-28-14C-16-18-8-26-4-34C-2-24 6-16 16-12C22-22 22-32 18-42C32-34 48-34 62-40C54-52 42-58 28-60L40-72C26-78 10-74 0-64Z";
+const CALYX_VEINS_PATH = "M-48-44L0-58L46-43L3-53L13-23L-1-51L-23-25L-4-54Z";
+const SEED_PLACEMENTS = [
+  { x: -36, y: 2, rotation: -12 },
+  { x: -6, y: 4 },
+  { x: 24, y: 4, rotation: 8 },
+  { x: 54, y: -4, rotation: 16 },
+  { x: -46, y: 30, rotation: -18 },
+  { x: -20, y: 32, rotation: -6 },
+  { x: 10, y: 32, rotation: 4 },
+  { x: 40, y: 30, rotation: 16 },
+  { x: -26, y: 58, scale: 0.9, rotation: -14 },
+  { x: 0, y: 58, scale: 0.9 },
+  { x: 24, y: 56, scale: 0.9, rotation: 14 },
+  { x: 0, y: 80, scale: 0.8 }
+];
 
-/** One strawberry centered on each placement, 82 wide and 106 tall with its stalk up. */
+/** One strawberry centered on each placement, 150 wide and 188 tall with its stalk up. */
 export function Strawberries({ placements, colors }: StrawberriesProps): ReactNode {
   const ramp = getRedRamp(colors);
   return (
     <>
+      <Path d={repeatPath(FRUIT_PATH, placements)} fill={ramp.dark} />
+      <Path d={repeatPath(LIT_SIDE_PATH, placements)} fill={ramp.base} />
       <Path
-        d={repeatPath(BERRY_PATH, placements)}
-        fill={colors.isDark ? ramp.dark : mixColors(ramp.base, ramp.light, 0.12)}
+        d={repeatPath(repeatPath(SEED_PATH, SEED_PLACEMENTS), placements)}
+        fill={colors.gold.pale}
       />
-      <Path d={repeatPath(SHADE_PATH, placements)} fill={ramp.deep} fillOpacity={0.5} />
-      <RoundStroke
-        d={repeatPath(SEEDS_PATH, placements)}
-        stroke={colors.gold.pale}
-        strokeWidth={2.6}
-      />
+      <Path d={repeatPath(HIGHLIGHT_PATH, placements)} fill={ramp.light} />
+      <Path d={repeatPath(STALK_PATH, placements)} fill={colors.foliage.dark} />
       <Path d={repeatPath(CALYX_PATH, placements)} fill={colors.foliage.base} />
+      <Path d={repeatPath(CALYX_VEINS_PATH, placements)} fill={colors.foliage.light} />
     </>
   );
 }

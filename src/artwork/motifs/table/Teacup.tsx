@@ -2,13 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import {
-  createRadialPlacements,
-  formatTransform,
-  repeatPath,
-  type Placement
-} from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildRadialPath, buildSymmetricPath, repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 type TeacupProps = {
@@ -46,8 +41,8 @@ const FLOWERS: Placement[] = [
 export function Teacup({ placement, ramp, colors, pattern, isEmpty }: TeacupProps): ReactNode {
   const patternPath =
     pattern === "stripes"
-      ? repeatPath(STRIPES_PATH, MIRRORED_PAIR)
-      : repeatPath(repeatPath(FLOWER_PETAL_PATH, createRadialPlacements(5)), FLOWERS);
+      ? buildSymmetricPath(STRIPES_PATH)
+      : repeatPath(buildRadialPath(FLOWER_PETAL_PATH, 5), FLOWERS);
   return (
     <G transform={formatTransform(placement)}>
       <Path d={SAUCER_PATH} fill={ramp.dark} />

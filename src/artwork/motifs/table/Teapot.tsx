@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildSymmetricPath, repeatPath } from "../../paths/repeatPath";
 import { Blossoms } from "../botanical/Blossoms";
 import { Peony } from "../botanical/Peony";
 import { Sprigs } from "../botanical/Sprigs";
@@ -47,7 +47,7 @@ export function Teapot({ placement, ramp, colors }: TeapotProps): ReactNode {
       <Path d={SPOUT_AND_HANDLE_SHADE_PATH} fill={ramp.dark} />
       <Path d={BODY_PATH} fill={ramp.base} />
       <Path d={BAND_PATH + repeatPath(PETAL_PATH, PETALS)} fill={colors.white} />
-      <RoundStroke d={repeatPath(DOTS_PATH, MIRRORED_PAIR)} stroke={colors.white} strokeWidth={8} />
+      <RoundStroke d={buildSymmetricPath(DOTS_PATH)} stroke={colors.white} strokeWidth={8} />
       <Sprigs
         placements={[
           { x: -26, y: -124, rotation: -84, scale: 0.76 },

@@ -3,8 +3,9 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
-import { getRedRamp } from "../redRamp";
+import { getRedRamp } from "../../derivedRamps";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 type WatermelonWedgeProps = { placement: Placement; colors: ArtColors };
 

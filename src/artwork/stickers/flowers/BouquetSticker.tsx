@@ -1,18 +1,16 @@
 import type { ReactNode } from "react";
-import { Circle, Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
+import { createLightRamp } from "../../derivedRamps";
 import { Blossoms } from "../../motifs/botanical/Blossoms";
-import { createLightRamp } from "../../motifs/botanical/derivedRamps";
 import { Rose } from "../../motifs/botanical/Rose";
 import { Sprigs } from "../../motifs/botanical/Sprigs";
-import { repeatPath } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { Bow } from "../../motifs/ornaments/Bow";
 
 const BACK_PAPER_PATH = "M0 66L-70-10L0-40L70-10Z";
 const RIGHT_PAPER_PATH = "M70-10L12 62L28 92Q10 98-4 94L-26 28Q20 16 70-10Z";
 const LEFT_PAPER_PATH = "M-70-10Q-14 8 30 39L12 62L6 96Q-12 98-28 90L-12 62Z";
-const BOW_PATH = "M0 62C20 36 46 42 42 58C40 70 20 68 8 65L36 82L24 86Z";
 
 const SPRIG_PLACEMENTS = [
   { x: -14, y: 10, scale: 0.52, rotation: -46 },
@@ -42,8 +40,7 @@ export function BouquetSticker({ colors }: StickerArtProps): ReactNode {
       <Rose placement={{ x: 0, y: -20, scale: 0.36 }} ramp={colors.petal} />
       <Path d={RIGHT_PAPER_PATH} fill={colors.gold.base} />
       <Path d={LEFT_PAPER_PATH} fill={colors.gold.light} />
-      <Path d={repeatPath(BOW_PATH, MIRRORED_PAIR)} fill={colors.petal.base} />
-      <Circle cy={62} r={7} fill={colors.petal.dark} />
+      <Bow placement={{ x: 0, y: 62, scale: 0.54 }} ramp={colors.petal} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import type { StickerArtProps } from "../../../types/artwork";
+import { createLightRamp } from "../../derivedRamps";
 import { Daisy } from "../../motifs/botanical/Daisy";
-import { createLightRamp } from "../../motifs/botanical/derivedRamps";
 import { Leaves } from "../../motifs/botanical/Leaves";
 import { RoundStroke } from "../../motifs/RoundStroke";
 

@@ -4,7 +4,7 @@ import { Circle, G, Path } from "react-native-svg";
 import type { StickerArtProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
 import { Leaves } from "../../motifs/botanical/Leaves";
-import { createRadialPlacements, repeatPath } from "../../paths/placement";
+import { buildRadialPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 const PETAL_PATH = "M0-30C-18-46-16-70 0-90C16-70 18-46 0-30Z";
@@ -22,16 +22,13 @@ export function SunflowerSticker({ colors }: StickerArtProps): ReactNode {
     <>
       <Leaves placements={LEAF_PLACEMENTS} ramp={colors.foliage} />
       <G transform="translate(0 -6)">
-        <Path d={repeatPath(PETAL_PATH, createRadialPlacements(12, 15))} fill={colors.gold.dark} />
-        <Path d={repeatPath(PETAL_PATH, createRadialPlacements(12))} fill={colors.gold.base} />
-        <Path
-          d={repeatPath(PETAL_HIGHLIGHT_PATH, createRadialPlacements(12))}
-          fill={colors.gold.light}
-        />
+        <Path d={buildRadialPath(PETAL_PATH, 12, 15)} fill={colors.gold.dark} />
+        <Path d={buildRadialPath(PETAL_PATH, 12)} fill={colors.gold.base} />
+        <Path d={buildRadialPath(PETAL_HIGHLIGHT_PATH, 12)} fill={colors.gold.light} />
         <Circle r={40} fill={mixColors(colors.black, colors.gold.deep, 0.4)} />
         <Circle r={23} fill={colors.black} />
-        <Path d={repeatPath(outerSeedPath, createRadialPlacements(18))} fill={colors.gold.light} />
-        <Path d={repeatPath(innerSeedsPath, createRadialPlacements(8))} fill={colors.gold.dark} />
+        <Path d={buildRadialPath(outerSeedPath, 18)} fill={colors.gold.light} />
+        <Path d={buildRadialPath(innerSeedsPath, 8)} fill={colors.gold.dark} />
       </G>
     </>
   );

@@ -3,11 +3,12 @@ import { Circle, Path } from "react-native-svg";
 
 import { rotateVector } from "../../../services/geometry/rotation";
 import type { StickerArtProps } from "../../../types/artwork";
+import { createLightRamp } from "../../derivedRamps";
 import { Blossoms } from "../../motifs/botanical/Blossoms";
-import { createLightRamp } from "../../motifs/botanical/derivedRamps";
 import { Leaves } from "../../motifs/botanical/Leaves";
 import { Rose } from "../../motifs/botanical/Rose";
-import { createRadialPlacements, type Placement, repeatPath } from "../../paths/placement";
+import { createRadialPlacements, type Placement } from "../../paths/placement";
+import { buildRadialPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 const RADIUS = 66;
@@ -31,7 +32,7 @@ export function WreathSticker({ colors }: StickerArtProps): ReactNode {
       <Circle r={RADIUS} fill="none" stroke={colors.foliage.dark} strokeWidth={4} />
       <Leaves placements={createLeafPlacements(46, 0.4)} ramp={createLightRamp(colors.foliage)} />
       <Leaves placements={createLeafPlacements(-22, 0.52)} ramp={colors.foliage} />
-      <Path d={repeatPath(berryPath, createRadialPlacements(11))} fill={colors.gold.base} />
+      <Path d={buildRadialPath(berryPath, 11)} fill={colors.gold.base} />
       <Blossoms placements={BLOSSOM_PLACEMENTS} ramp={colors.gold} colors={colors} />
       <Rose placement={{ x: 0, y: 60, scale: 0.35 }} ramp={colors.petal} />
     </>

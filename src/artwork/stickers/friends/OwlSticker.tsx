@@ -4,9 +4,8 @@ import { Path } from "react-native-svg";
 import type { StickerArtProps } from "../../../types/artwork";
 import { Leaves } from "../../motifs/botanical/Leaves";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { buildSymmetricPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
 
 const BRANCH_PATH = "M-86 88Q0 80 86 84";
 const BODY_PATH =
@@ -50,17 +49,13 @@ export function OwlSticker({ colors }: StickerArtProps): ReactNode {
         stroke={colors.petal.base}
         strokeWidth={3}
       />
-      <Path d={repeatPath(WING_PATH, MIRRORED_PAIR)} fill={colors.petal.deep} />
+      <Path d={buildSymmetricPath(WING_PATH)} fill={colors.petal.deep} />
       <Path d={FACE_PATH} fill={colors.gold.pale} />
-      <Path d={repeatPath(eyePath, MIRRORED_PAIR)} fill={colors.white} />
-      <Path d={repeatPath(pupilPath, MIRRORED_PAIR)} fill={colors.black} />
+      <Path d={buildSymmetricPath(eyePath)} fill={colors.white} />
+      <Path d={buildSymmetricPath(pupilPath)} fill={colors.black} />
       <Path d={repeatPath(buildCirclePath(0, 0, 3.6), EYE_GLINT_PLACEMENTS)} fill={colors.white} />
       <Path d={BEAK_PATH} fill={colors.gold.dark} />
-      <RoundStroke
-        d={repeatPath(TOES_PATH, MIRRORED_PAIR)}
-        stroke={colors.gold.base}
-        strokeWidth={6}
-      />
+      <RoundStroke d={buildSymmetricPath(TOES_PATH)} stroke={colors.gold.base} strokeWidth={6} />
     </>
   );
 }

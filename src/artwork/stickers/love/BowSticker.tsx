@@ -3,9 +3,8 @@ import { Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { buildSymmetricPath, repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
 
 const TAIL_PATH = "M2-18C30 0 54 34 76 66L50 64L40 88C24 56 8 26-4-8Z";
 const TAIL_STITCHES_PATH = "M14 10Q32 36 44 58";
@@ -24,18 +23,18 @@ const DOT_PLACEMENTS = [
 export function BowSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
-      <Path d={repeatPath(TAIL_PATH, MIRRORED_PAIR)} fill={colors.petal.dark} />
+      <Path d={buildSymmetricPath(TAIL_PATH)} fill={colors.petal.dark} />
       <RoundStroke
-        d={repeatPath(TAIL_STITCHES_PATH, MIRRORED_PAIR)}
+        d={buildSymmetricPath(TAIL_STITCHES_PATH)}
         stroke={colors.petal.light}
         strokeWidth={2.5}
         strokeDasharray="6 7"
       />
-      <Path d={repeatPath(LOOP_PATH, MIRRORED_PAIR)} fill={colors.petal.base} />
-      <Path d={repeatPath(LOOP_OPENING_PATH, MIRRORED_PAIR)} fill={colors.petal.deep} />
-      <Path d={repeatPath(LOOP_SHEEN_PATH, MIRRORED_PAIR)} fill={colors.petal.light} />
+      <Path d={buildSymmetricPath(LOOP_PATH)} fill={colors.petal.base} />
+      <Path d={buildSymmetricPath(LOOP_OPENING_PATH)} fill={colors.petal.deep} />
+      <Path d={buildSymmetricPath(LOOP_SHEEN_PATH)} fill={colors.petal.light} />
       <Path
-        d={repeatPath(repeatPath(buildCirclePath(0, 0, 4.5), DOT_PLACEMENTS), MIRRORED_PAIR)}
+        d={buildSymmetricPath(repeatPath(buildCirclePath(0, 0, 4.5), DOT_PLACEMENTS))}
         fill={colors.petal.pale}
       />
       <Path d={KNOT_PATH} fill={colors.petal.base} stroke={colors.petal.deep} strokeWidth={2.5} />

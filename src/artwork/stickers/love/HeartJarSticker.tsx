@@ -3,7 +3,7 @@ import { Path, Rect } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { HEART_PATH } from "../../paths/shapes";
 
 const GLASS_PATH =

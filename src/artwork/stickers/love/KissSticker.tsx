@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { getRedRamp } from "../../motifs/redRamp";
+import { getRedRamp } from "../../derivedRamps";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { HEART_PATH } from "../../paths/shapes";
 
 const MOUTH_PATH = "M-88 0Q0-40 88 0Q0 44-88 0Z";

@@ -3,7 +3,7 @@ import { Circle, G, Path, Rect } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { createRadialPlacements, repeatPath } from "../../paths/placement";
+import { buildRadialPath } from "../../paths/repeatPath";
 import { buildCirclePath, HEART_PATH } from "../../paths/shapes";
 
 const OPEN_FLAP_PATH = "M-80-14L-6-74Q0-78 6-74L80-14V70H-80Z";
@@ -31,7 +31,7 @@ export function LoveLetterSticker({ colors }: StickerArtProps): ReactNode {
       <Path d={SIDE_FLAPS_PATH} fill={colors.petal.base} />
       <Path d={BOTTOM_FLAP_PATH} fill={colors.petal.light} />
       <Path
-        d={repeatPath(sealLobePath, createRadialPlacements(9))}
+        d={buildRadialPath(sealLobePath, 9)}
         fill={colors.gold.base}
         transform="translate(0 40)"
       />

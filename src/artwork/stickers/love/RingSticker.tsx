@@ -3,7 +3,7 @@ import { Circle, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
 
 const BAND_HIGHLIGHT_PATH = "M-54 40A54 54 0 0 1 -36-4M48 60A54 54 0 0 1 34 78";

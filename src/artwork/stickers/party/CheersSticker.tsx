@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { Glints } from "../../motifs/party/Glints";
+import { Glints } from "../../motifs/sky/Glints";
 import { ChampagneFlute } from "../../motifs/table/ChampagneFlute";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 const GLINT_PLACEMENTS = [{ x: 0, y: -77, scale: 0.38 }];

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { Glints } from "../../motifs/party/Glints";
 import { MirrorBall } from "../../motifs/party/MirrorBall";
 import { RoundStroke } from "../../motifs/RoundStroke";
+import { Glints } from "../../motifs/sky/Glints";
 
 const CORD_PATH = "M0-96V-70";
 

@@ -3,7 +3,7 @@ import { Ellipse, G, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
 
 const CONE_PATH = "M-40 0H40L4 104Q0 110-4 104Z";

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { getRedRamp } from "../../motifs/redRamp";
+import { getRedRamp } from "../../derivedRamps";
 import { Cloud } from "../../motifs/sky/Cloud";
 import { Raindrops } from "../../motifs/sky/Raindrops";
 import { SleepingFace } from "../../motifs/sky/SleepingFace";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { HEART_PATH } from "../../paths/shapes";
 
 const RAINDROP_PLACEMENTS = [
@@ -22,7 +22,12 @@ const HEART_PLACEMENTS = [
 export function CloudSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
-      <Cloud placement={{ x: 0, y: -30, scale: 0.95 }} ramp={colors.foliage} colors={colors} />
+      <Cloud
+        placement={{ x: 0, y: -30, scale: 0.95 }}
+        shape="round"
+        ramp={colors.foliage}
+        colors={colors}
+      />
       <SleepingFace
         placement={{ x: 0, y: -20, scale: 0.8 }}
         lineColor={colors.black}

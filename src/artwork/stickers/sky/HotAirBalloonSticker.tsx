@@ -3,7 +3,7 @@ import { Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
 
 const ROPES_PATH = "M-20 44L-15 70M20 44L15 70M0 44V70";

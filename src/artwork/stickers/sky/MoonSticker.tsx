@@ -3,7 +3,7 @@ import { Circle, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { SleepingMoon } from "../../motifs/sky/SleepingMoon";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { SPARKLE_PATH } from "../../paths/shapes";
 
 const STAR_PLACEMENTS = [

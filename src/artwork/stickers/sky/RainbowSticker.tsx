@@ -4,10 +4,11 @@ import { G, Path } from "react-native-svg";
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { Cloud } from "../../motifs/sky/Cloud";
+import { buildArchPath } from "../../paths/shapes";
 
-const OUTER_BAND_PATH = "M-79 44V8A79 79 0 0 1 79 8V44";
-const MIDDLE_BAND_PATH = "M-61 44V8A61 61 0 0 1 61 8V44";
-const INNER_BAND_PATH = "M-43 44V8A43 43 0 0 1 43 8V44";
+const OUTER_BAND_PATH = buildArchPath({ x: 0, y: 8 }, 79, 36);
+const MIDDLE_BAND_PATH = buildArchPath({ x: 0, y: 8 }, 61, 36);
+const INNER_BAND_PATH = buildArchPath({ x: 0, y: 8 }, 43, 36);
 
 export function RainbowSticker({ colors }: StickerArtProps): ReactNode {
   return (
@@ -29,9 +30,15 @@ export function RainbowSticker({ colors }: StickerArtProps): ReactNode {
         strokeWidth={5.5}
         strokeDasharray="0.1 14"
       />
-      <Cloud placement={{ x: -50, y: 50, scale: 0.46 }} ramp={colors.foliage} colors={colors} />
+      <Cloud
+        placement={{ x: -50, y: 50, scale: 0.46 }}
+        shape="round"
+        ramp={colors.foliage}
+        colors={colors}
+      />
       <Cloud
         placement={{ x: 50, y: 50, scale: 0.46, isMirrored: true }}
+        shape="round"
         ramp={colors.foliage}
         colors={colors}
       />

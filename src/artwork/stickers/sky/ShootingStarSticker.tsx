@@ -3,7 +3,7 @@ import { Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { FacetedStars } from "../../motifs/sky/FacetedStars";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
 
 const UPPER_TRAIL_PATH = "M10-50C-40-34-76 4-94 52C-62 14-28-10 20-24Z";

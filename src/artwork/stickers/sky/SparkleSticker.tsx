@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
 
 const LIT_FACETS_PATH = "M0-10V0H-10Q-1.6-1.6 0-10Z";

@@ -2,12 +2,11 @@ import type { ReactNode } from "react";
 import { G } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { createLightRamp } from "../../motifs/botanical/derivedRamps";
-import { CakeStand } from "../../motifs/party/CakeStand";
-import { CakeTier } from "../../motifs/party/CakeTier";
-import { Candles } from "../../motifs/party/Candles";
-import { DripIcing } from "../../motifs/party/DripIcing";
-import { getRedRamp } from "../../motifs/redRamp";
+import { createLightRamp, getRedRamp } from "../../derivedRamps";
+import { BirthdayCandles } from "../../motifs/table/BirthdayCandles";
+import { CakeStand } from "../../motifs/table/CakeStand";
+import { CakeTier } from "../../motifs/table/CakeTier";
+import { DripIcing } from "../../motifs/table/DripIcing";
 
 const RIM = { y: -290, radius: 208 };
 
@@ -24,7 +23,7 @@ export function CakeSticker({ colors }: StickerArtProps): ReactNode {
       <CakeTier rim={RIM} height={166} ramp={getRedRamp(colors)} colors={colors}>
         <DripIcing rim={RIM} maxLength={84} ramp={createLightRamp(colors.gold)} />
       </CakeTier>
-      <Candles placements={CANDLE_PLACEMENTS} ramp={colors.foliage} colors={colors} />
+      <BirthdayCandles placements={CANDLE_PLACEMENTS} ramp={colors.foliage} colors={colors} />
     </G>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { getRedRamp } from "../../motifs/redRamp";
+import { getRedRamp } from "../../derivedRamps";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 const LINER_PATH = "M-62 22H62L46 88Q44 96 34 96H-34Q-44 96-46 88Z";

@@ -3,7 +3,7 @@ import { Circle, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
 const ICING_PATH =
   "M0-86C30-88 44-72 58-62C76-52 86-30 84-8C82 8 88 22 76 34C66 44 64 62 46 62C32 62 28 80 10 76C-4 72-14 68-28 72C-48 76-50 54-62 46C-80 36-76 20-82 6C-90-14-80-40-66-54C-50-72-30-86 0-86ZM0-36C-14-38-20-28-28-22C-38-12-32-2-33 8C-30 24-14 30 0 30C16 30 32 22 33 6C32-4 38-14 28-24C20-30 14-36 0-36Z";

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { getRedRamp } from "../../motifs/redRamp";
+import { getRedRamp } from "../../derivedRamps";
 import { RoundStroke } from "../../motifs/RoundStroke";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
 
 const CONE_PATH = "M-40 12H40L5 94Q0 102-5 94Z";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { createLightRamp } from "../../motifs/botanical/derivedRamps";
+import { createLightRamp } from "../../derivedRamps";
 import { Macaron } from "../../motifs/table/Macaron";
 
 export function MacaronsSticker({ colors }: StickerArtProps): ReactNode {

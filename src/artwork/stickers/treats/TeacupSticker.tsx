@@ -4,7 +4,7 @@ import { Path } from "react-native-svg";
 import type { StickerArtProps } from "../../../types/artwork";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { Teacup } from "../../motifs/table/Teacup";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { HEART_PATH } from "../../paths/shapes";
 
 const STEAM_PATH = "M0 0C-16-16 14-26 0-46";

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { Candles } from "./Candles";
+import { BirthdayCandles } from "./BirthdayCandles";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
+import { createWhiteRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { createWhiteRamp } from "../botanical/derivedRamps";
 import { RoundStroke } from "../RoundStroke";
 
 type CupcakeProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
@@ -24,7 +24,7 @@ const COOL_SPRINKLES_PATH = "M-38-92l6-2M22-92l6 2M-10-122l5-4M44-138l4 5M16-166
 export function Cupcake({ placement, ramp, colors }: CupcakeProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
-      <Candles placements={[{ x: 2, y: -178, scale: 0.82 }]} ramp={ramp} colors={colors} />
+      <BirthdayCandles placements={[{ x: 2, y: -178, scale: 0.82 }]} ramp={ramp} colors={colors} />
       <Path d={FROSTING_PATH} fill={colors.white} />
       <Path d={FOLDS_PATH} fill={createWhiteRamp(colors).dark} />
       <RoundStroke d={WARM_SPRINKLES_PATH} stroke={colors.petal.base} strokeWidth={5} />

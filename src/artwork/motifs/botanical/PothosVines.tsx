@@ -8,7 +8,7 @@ import {
   createAlternatingPlacements,
   type CubicCurve
 } from "../../paths/cubicCurve";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 type PothosVinesProps = { curves: readonly CubicCurve[]; ramp: ColorRamp };

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { createEdgePlacements } from "./frameGeometry";
+import { createEdgePlacements } from "./borderGeometry";
 
 const CARD_SIZE = { width: 1000, height: 1415 };
 const OPTIONS = { inset: 30, cornerLength: 50, repeatLength: 100 };

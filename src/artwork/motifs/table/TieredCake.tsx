@@ -1,20 +1,20 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
+import { BirthdayCandles } from "./BirthdayCandles";
 import { createRimPlacements } from "./cakeGeometry";
 import { CakeStand } from "./CakeStand";
 import { CakeTier } from "./CakeTier";
-import { Candles } from "./Candles";
 import { DripIcing } from "./DripIcing";
-import { getPartyRamps } from "./partyRamps";
 import { RoundBerries } from "./RoundBerries";
 import { Strawberries } from "./Strawberries";
 import type { ArtColors } from "../../../types/artwork";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { createWhiteRamp, getPartyRamps } from "../../derivedRamps";
+import { formatTransform, type Placement, selectByStride } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
 import { buildCirclePath } from "../../paths/shapes";
 import { Blossoms } from "../botanical/Blossoms";
-import { createWhiteRamp } from "../botanical/derivedRamps";
 import { Leaves } from "../botanical/Leaves";
 import { RoundStroke } from "../RoundStroke";
 
@@ -44,10 +44,10 @@ const LEAVES: readonly Placement[] = [
   { x: 186, y: -262, scale: 0.5, rotation: 48 }
 ];
 const STRAWBERRIES: readonly Placement[] = [
-  { x: -182, y: -278, scale: 1.2, rotation: -20 },
-  { x: -132, y: -264, scale: 1.05, rotation: 24 },
-  { x: 124, y: -404, scale: 1.12, rotation: 20 },
-  { x: 176, y: -270, rotation: 16 }
+  { x: -182, y: -278, scale: 0.38, rotation: -20 },
+  { x: -132, y: -264, scale: 0.34, rotation: 24 },
+  { x: 124, y: -404, scale: 0.36, rotation: 20 },
+  { x: 176, y: -270, scale: 0.32, rotation: 16 }
 ];
 const ROUND_BERRIES: readonly Placement[] = [
   { x: -203, y: -256 },
@@ -92,10 +92,7 @@ function SprinkleTier({ colors }: TierProps): ReactNode {
       {sprinkleRamps.map((ramp, rampIndex) => (
         <RoundStroke
           key={ramp.base}
-          d={repeatPath(
-            SPRINKLE_PATH,
-            sprinkles.filter((_, index) => index % sprinkleRamps.length === rampIndex)
-          )}
+          d={repeatPath(SPRINKLE_PATH, selectByStride(sprinkles, sprinkleRamps.length, rampIndex))}
           stroke={ramp.base}
           strokeWidth={4.5}
         />
@@ -116,7 +113,7 @@ export function TieredCake({ placement, colors }: TieredCakeProps): ReactNode {
       <CakeTier rim={TOP_RIM} height={98} ramp={colors.foliage} colors={colors}>
         <DripIcing rim={TOP_RIM} maxLength={44} ramp={createWhiteRamp(colors)} />
       </CakeTier>
-      <Candles placements={CANDLES} ramp={colors.petal} colors={colors} />
+      <BirthdayCandles placements={CANDLES} ramp={colors.petal} colors={colors} />
       <Leaves placements={LEAVES} ramp={colors.foliage} />
       <Strawberries placements={STRAWBERRIES} colors={colors} />
       <RoundBerries placements={ROUND_BERRIES} ramp={contrast} />

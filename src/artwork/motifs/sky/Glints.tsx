@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 type GlintsProps = { placements: readonly Placement[]; color: string };

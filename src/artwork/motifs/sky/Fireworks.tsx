@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
-import { createRadialPlacements, repeatPath, type Placement } from "../../paths/placement";
+import type { Placement } from "../../paths/placement";
+import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 
 type FireworksProps = { placements: readonly Placement[]; ramp: ColorRamp };
 
@@ -13,8 +14,8 @@ const SHORT_RAY_PATH =
 
 /** One burst of radius 97, centered on each placement. */
 export function Fireworks({ placements, ramp }: FireworksProps): ReactNode {
-  const longRays = repeatPath(LONG_RAY_PATH, createRadialPlacements(RAY_COUNT));
-  const shortRays = repeatPath(SHORT_RAY_PATH, createRadialPlacements(RAY_COUNT, 180 / RAY_COUNT));
+  const longRays = buildRadialPath(LONG_RAY_PATH, RAY_COUNT);
+  const shortRays = buildRadialPath(SHORT_RAY_PATH, RAY_COUNT, 180 / RAY_COUNT);
   return (
     <>
       <Path d={repeatPath(longRays, placements)} fill={ramp.base} />

@@ -8,8 +8,8 @@ import {
   type Rim
 } from "./cakeGeometry";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
-import { repeatPath } from "../../paths/placement";
-import { createWhiteRamp } from "../botanical/derivedRamps";
+import { createWhiteRamp } from "../../derivedRamps";
+import { repeatPath } from "../../paths/repeatPath";
 
 type CakeTierProps = PropsWithChildren<{
   rim: Rim;

@@ -3,7 +3,7 @@ import { Path } from "react-native-svg";
 
 import { buildCylinderPath, createRimPlacements } from "./cakeGeometry";
 import type { ColorRamp } from "../../../types/artwork";
-import { repeatPath } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
 
 const PLATE_RIM = { y: -122, radius: 262 };

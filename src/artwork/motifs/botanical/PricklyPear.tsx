@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { createLimeRamp } from "./limeRamp";
+import { Blossoms } from "./Blossoms";
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
-import { Blossoms } from "../botanical/Blossoms";
+import { createLimeRamp } from "../../derivedRamps";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
 
 type PricklyPearProps = { placement: Placement; colors: ArtColors };

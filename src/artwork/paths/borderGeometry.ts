@@ -1,6 +1,8 @@
+import { ORIGIN, type Placement } from "./placement";
+import { buildRectPath } from "./shapes";
+import { insetRect } from "../../services/geometry/rects";
 import { rotateVector } from "../../services/geometry/rotation";
 import type { Size } from "../../types/geometry";
-import type { Placement } from "../paths/placement";
 
 type EdgeRepeatOptions = {
   /** Distance from the card's edge to the origin of each repeat. */
@@ -42,6 +44,6 @@ export function createEdgePlacements(
 }
 
 /** Returns the card's outline, moved inward by `inset`. */
-export function buildInsetOutlinePath({ width, height }: Size, inset: number): string {
-  return `M${inset} ${inset}H${width - inset}V${height - inset}H${inset}Z`;
+export function buildInsetOutlinePath(cardSize: Size, inset: number): string {
+  return buildRectPath(insetRect({ ...ORIGIN, ...cardSize }, inset));
 }

@@ -3,8 +3,9 @@ import { G, Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
-import { MIRRORED_PAIR } from "../../paths/symmetry";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { buildSymmetricPath } from "../../paths/repeatPath";
+import { buildStalksPath } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 
 type MonsteraProps = { placement: Placement; ramp: ColorRamp };
@@ -22,8 +23,8 @@ const LEAF_PLACEMENTS = [
 
 /** Five split leaves, 320 wide and 380 tall. Their stalks meet at the origin. */
 export function Monstera({ placement, ramp }: MonsteraProps): ReactNode {
-  const stalksPath = LEAF_PLACEMENTS.map(({ x, y }) => `M0 8Q0 ${y / 2} ${x} ${y}`).join("");
-  const veinsPath = repeatPath(HALF_VEINS_PATH, MIRRORED_PAIR);
+  const stalksPath = buildStalksPath(LEAF_PLACEMENTS, 8);
+  const veinsPath = buildSymmetricPath(HALF_VEINS_PATH);
   return (
     <G transform={formatTransform(placement)}>
       <RoundStroke d={stalksPath} stroke={ramp.dark} strokeWidth={5.5} />

@@ -3,7 +3,9 @@ import { G, Path } from "react-native-svg";
 
 import type { ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { formatTransform, repeatPath, type Placement } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
+import { buildStalksPath } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
 
 type PileaProps = { placement: Placement; ramp: ColorRamp };
@@ -30,11 +32,7 @@ export function Pilea({ placement, ramp }: PileaProps): ReactNode {
   const leaves = LEAF_LAYERS.flat();
   return (
     <G transform={formatTransform(placement)}>
-      <RoundStroke
-        d={leaves.map(({ x, y }) => `M0 6Q0 ${y / 2} ${x} ${y}`).join("")}
-        stroke={ramp.dark}
-        strokeWidth={3}
-      />
+      <RoundStroke d={buildStalksPath(leaves, 6)} stroke={ramp.dark} strokeWidth={3} />
       {LEAF_LAYERS.map((layer, index) => (
         <Path
           key={index}
