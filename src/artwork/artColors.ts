@@ -10,11 +10,15 @@ const WHITE = "#FFFFFF";
 const GREEN_HUE = 150;
 const YELLOW_HUE = 42;
 
+const mixedColorCache = new Map<string, string>();
 const artColorsByPalette = new WeakMap<Palette, ArtColors>();
 
 /** Returns `color` moved toward `targetColor` by `ratio`, in [0, 1]. */
 export function mixColors(color: string, targetColor: string, ratio: number): string {
-  return colord(color).mix(targetColor, ratio).toHex();
+  const cacheKey = `${color} ${targetColor} ${ratio}`;
+  const mixedColor = mixedColorCache.get(cacheKey) ?? colord(color).mix(targetColor, ratio).toHex();
+  mixedColorCache.set(cacheKey, mixedColor);
+  return mixedColor;
 }
 
 function findNearestRamp(ramps: ColorRamp[], hue: number): ColorRamp {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
-import { buildSphereTiles, SPHERE_RADIUS, type SphereTile } from "./sphereTiles";
+import { getSphereTiles, SPHERE_RADIUS, type SphereTile } from "./sphereTiles";
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
 import { formatTransform, type Placement } from "../../paths/placement";
@@ -28,7 +28,7 @@ const REFLECTION_BAND_WIDTH = 14;
 /** The range of the random offset that mixes the tiles of adjacent bands. */
 const DISTANCE_JITTER = 76;
 
-function mergeTilesByColor(tiles: SphereTile[], tones: TileTones): [string, string][] {
+function mergeTilesByColor(tiles: readonly SphereTile[], tones: TileTones): [string, string][] {
   const getRandomNumber = createRandomGenerator(tiles.length);
   const pathDataByColor = new Map<string, string>();
   for (const { center, pathData } of tiles) {
@@ -55,7 +55,7 @@ export function MirrorBall({
   colors,
   rowCount
 }: MirrorBallProps): ReactNode {
-  const tileGroups = mergeTilesByColor(buildSphereTiles(rowCount), {
+  const tileGroups = mergeTilesByColor(getSphereTiles(rowCount), {
     highlight: [colors.white, ramp.pale, ramp.light, ramp.base, ramp.dark],
     reflection: [reflectionRamp.pale, reflectionRamp.light, reflectionRamp.base],
     shadow: ramp.deep

@@ -1,3 +1,5 @@
+import { memoize } from "es-toolkit/function";
+
 import { rotateVector } from "../../../services/geometry/rotation";
 import type { Point } from "../../../types/geometry";
 import { buildPolygonPath } from "../../paths/shapes";
@@ -21,7 +23,7 @@ function projectPoint(latitude: number, longitude: number): Point & { isVisible:
 }
 
 /** Returns the visible tiles of a sphere centered on the origin, with `rowCount` rows from pole to pole. */
-export function buildSphereTiles(rowCount: number): SphereTile[] {
+export const getSphereTiles = memoize((rowCount: number): readonly SphereTile[] => {
   const cellDegrees = 180 / rowCount;
   const extent = TILE_EXTENT * cellDegrees;
   const tiles: SphereTile[] = [];
@@ -44,4 +46,4 @@ export function buildSphereTiles(rowCount: number): SphereTile[] {
     }
   }
   return tiles;
-}
+});
