@@ -8,7 +8,10 @@ extend([mixPlugin]);
 
 const WHITE = "#FFFFFF";
 const GREEN_HUE = 150;
-const YELLOW_HUE = 42;
+const RED_HUE = 0;
+const AMBER_HUE = 42;
+const AMBER_HUE_TOLERANCE = 12;
+const MIN_YELLOW_SATURATION = 86;
 
 const mixedColorCache = new Map<string, string>();
 const artColorsByPalette = new WeakMap<Palette, ArtColors>();
@@ -21,12 +24,29 @@ export function mixColors(color: string, targetColor: string, ratio: number): st
   return mixedColor;
 }
 
+function getHueDistance(ramp: ColorRamp, hue: number): number {
+  return 180 - Math.abs(Math.abs(colord(ramp.base).hue() - hue) - 180);
+}
+
 function findNearestRamp(ramps: ColorRamp[], hue: number): ColorRamp {
-  const getHueDistance = (ramp: ColorRamp): number =>
-    180 - Math.abs(Math.abs(colord(ramp.base).hue() - hue) - 180);
   return ramps.reduce((nearest, ramp) =>
-    getHueDistance(ramp) < getHueDistance(nearest) ? ramp : nearest
+    getHueDistance(ramp, hue) < getHueDistance(nearest, hue) ? ramp : nearest
   );
+}
+
+/** Darker tones have lower hues, because a yellow that is only darkened looks olive. */
+function buildYellowRamp(amber: ColorRamp): ColorRamp {
+  const saturation = Math.max(colord(amber.base).toHsl().s, MIN_YELLOW_SATURATION);
+  const buildTone = (hue: number, lightness: number): string =>
+    colord({ h: hue, s: saturation, l: lightness }).toHex();
+  return {
+    pale: buildTone(50, 88),
+    light: buildTone(49, 74),
+    base: buildTone(47, 61),
+    dark: buildTone(42, 54),
+    deep: buildTone(37, 43),
+    faint: amber.faint
+  };
 }
 
 function buildArtColors(palette: Palette): ArtColors {
@@ -51,7 +71,11 @@ function buildArtColors(palette: Palette): ArtColors {
 
   const foliage = findNearestRamp([primary, accent, secondary], GREEN_HUE);
   const warmRamps = [primary, accent, secondary].filter((ramp) => ramp !== foliage);
-  const gold = findNearestRamp(warmRamps, YELLOW_HUE);
+  const gold = findNearestRamp(warmRamps, AMBER_HUE);
+  const amber =
+    getHueDistance(gold, AMBER_HUE) <= AMBER_HUE_TOLERANCE
+      ? gold
+      : buildRamp(colord(gold.base).hue(AMBER_HUE).toHex());
 
   return {
     isDark,
@@ -67,7 +91,10 @@ function buildArtColors(palette: Palette): ArtColors {
     secondary,
     foliage,
     gold,
-    petal: warmRamps.find((ramp) => ramp !== gold) ?? primary
+    petal: warmRamps.find((ramp) => ramp !== gold) ?? primary,
+    red: findNearestRamp(warmRamps, RED_HUE),
+    amber,
+    yellow: buildYellowRamp(amber)
   };
 }
 

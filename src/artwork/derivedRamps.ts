@@ -1,5 +1,3 @@
-import { colord } from "colord";
-
 import { mixColors } from "./artColors";
 import type { ArtColors, ColorRamp } from "../types/artwork";
 
@@ -27,26 +25,16 @@ export function createWhiteRamp({ white, gold, petal }: ArtColors): ColorRamp {
   };
 }
 
-/** Returns a ramp for cheeks and red fruit: `petal`, or `gold` in a palette whose `petal` is blue. */
-export function getRedRamp({ petal, gold }: ArtColors): ColorRamp {
-  const { r: red, b: blue } = colord(petal.base).toRgb();
-  return red > blue ? petal : gold;
-}
-
-/** `berry` is whichever of `petal` and `gold` is nearer to red, and `contrast` is the other. */
-type PartyRamps = { berry: ColorRamp; contrast: ColorRamp };
-
-/** Keeps strawberries and cheeks warm in a palette whose `petal` is blue. */
-export function getPartyRamps(colors: ArtColors): PartyRamps {
-  const berry = getRedRamp(colors);
-  return { berry, contrast: berry === colors.petal ? colors.gold : colors.petal };
+/** Returns whichever of `petal` and `gold` is not `red`. */
+export function getContrastRamp({ red, petal, gold }: ArtColors): ColorRamp {
+  return red === petal ? gold : petal;
 }
 
 /** Returns a lighter, yellower `foliage`, which separates one plant from its neighbors. */
 export function createLimeRamp(colors: ArtColors): ColorRamp {
   const { foliage, gold, white, isDark } = colors;
   // Blue foliage or a reddish `gold` would mix to gray, so those palettes tint toward white.
-  const tint = isDark || getRedRamp(colors) === gold ? white : gold.base;
+  const tint = isDark || colors.red === gold ? white : gold.base;
   return {
     ...foliage,
     light: mixColors(foliage.light, tint, 0.34),
@@ -56,13 +44,12 @@ export function createLimeRamp(colors: ArtColors): ColorRamp {
 }
 
 /** Returns a warm brown ramp for pastry, bread and wood. */
-export function createCrustRamp(colors: ArtColors): ColorRamp {
-  const { gold } = colors;
-  const brown = mixColors(gold.deep, getRedRamp(colors).deep, 0.3);
+export function createCrustRamp({ amber, red, black }: ArtColors): ColorRamp {
+  const brown = mixColors(amber.deep, red.deep, 0.3);
   return {
-    ...gold,
-    base: mixColors(gold.base, brown, 0.16),
-    dark: mixColors(gold.base, brown, 0.55),
-    deep: mixColors(brown, colors.black, 0.18)
+    ...amber,
+    base: mixColors(amber.base, brown, 0.16),
+    dark: mixColors(amber.base, brown, 0.55),
+    deep: mixColors(brown, black, 0.18)
   };
 }

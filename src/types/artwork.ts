@@ -34,6 +34,12 @@ export type ArtColors = {
   gold: ColorRamp;
   /** The ramp that is neither `foliage` nor `gold`. */
   petal: ColorRamp;
+  /** Whichever of `petal` and `gold` is nearer to red, for hearts, cheeks and berries. */
+  red: ColorRamp;
+  /** A golden yellow, for the sun, the moon, flames and bread. It is `gold` unless that is coral. */
+  amber: ColorRamp;
+  /** A clear yellow in every palette, for lemons, bees and champagne. */
+  yellow: ColorRamp;
 };
 
 export type BackdropProps = { colors: ArtColors; layout: ResolvedLayout };

@@ -3,7 +3,7 @@ import { G, Path } from "react-native-svg";
 
 import { getTableTop, PartyTable } from "./PartyTable";
 import type { ArtColors, BackdropProps } from "../../../types/artwork";
-import { getPartyRamps } from "../../derivedRamps";
+import { getContrastRamp } from "../../derivedRamps";
 import { Confetti } from "../../motifs/party/Confetti";
 import { Gift } from "../../motifs/party/Gift";
 import { PartyHat } from "../../motifs/party/PartyHat";
@@ -52,7 +52,7 @@ function PaperFan({ placement, colors }: PartProps): ReactNode {
 
 /** Gifts on both sides of a cake that stands on the origin. */
 function GiftPiles({ colors }: { colors: ArtColors }): ReactNode {
-  const { berry, contrast } = getPartyRamps(colors);
+  const contrast = getContrastRamp(colors);
   const { foliage } = colors;
   return (
     <>
@@ -60,7 +60,7 @@ function GiftPiles({ colors }: { colors: ArtColors }): ReactNode {
         placement={{ x: -388, y: -6 }}
         size={{ width: 196, height: 138 }}
         ramp={foliage}
-        ribbonRamp={berry}
+        ribbonRamp={colors.red}
         pattern="chevrons"
         hasBow={false}
       />
@@ -68,13 +68,13 @@ function GiftPiles({ colors }: { colors: ArtColors }): ReactNode {
         placement={{ x: -376, y: -144 }}
         size={{ width: 140, height: 116 }}
         ramp={contrast}
-        ribbonRamp={berry}
+        ribbonRamp={colors.red}
         pattern="dots"
       />
       <Gift
         placement={{ x: 408, y: -18 }}
         size={{ width: 158, height: 212 }}
-        ramp={berry}
+        ramp={colors.red}
         ribbonRamp={contrast}
         pattern="sparkles"
       />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { getTableTop } from "./PartyTable";
 import type { PhotoOverlayProps } from "../../../types/artwork";
-import { getPartyRamps } from "../../derivedRamps";
+import { getContrastRamp } from "../../derivedRamps";
 import { DottedPhotoBorder } from "../../motifs/ornaments/DottedPhotoBorder";
 import { Gift } from "../../motifs/party/Gift";
 import { TieredCake } from "../../motifs/table/TieredCake";
@@ -15,7 +15,7 @@ const MAX_CAKE_SCALE = 0.88;
 /** Frames the photo, and sets the cake and a gift on the table in front of it. */
 export function LayerCakePhotoOverlay({ colors, layout, photoSlot }: PhotoOverlayProps): ReactNode {
   const { x, width, height } = photoSlot.rect;
-  const { berry, contrast } = getPartyRamps(colors);
+  const contrast = getContrastRamp(colors);
   const scale = Math.min(MAX_CAKE_SCALE, height / REFERENCE_PHOTO_HEIGHT);
   const baseY = getTableTop(layout) + 64;
   return (
@@ -25,7 +25,7 @@ export function LayerCakePhotoOverlay({ colors, layout, photoSlot }: PhotoOverla
         placement={{ x: x + 14, y: baseY, scale }}
         size={{ width: 140, height: 98 }}
         ramp={colors.foliage}
-        ribbonRamp={berry}
+        ribbonRamp={colors.red}
         pattern="dots"
       />
       <TieredCake placement={{ x: x + width + 232 * scale, y: baseY, scale }} colors={colors} />

@@ -66,7 +66,7 @@ export function MoonMobileBackdrop({ colors, layout }: BackdropProps): ReactNode
         area={{ x: 0, y: textTop, width, height: height - textTop }}
         excludedRects={getContentRects(layout, 15)}
         dotColor={fabricRamp.base}
-        sparkleColor={colors.gold.light}
+        sparkleColor={colors.amber.light}
       />
       <NurseryMobile
         ramp={fabricRamp}

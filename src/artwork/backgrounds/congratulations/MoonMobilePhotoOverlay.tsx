@@ -10,7 +10,7 @@ export function MoonMobilePhotoOverlay({ colors, photoSlot }: PhotoOverlayProps)
       <PhotoOutline
         slot={photoSlot}
 
-        stroke={colors.gold.base}
+        stroke={colors.amber.base}
         strokeWidth={2.2}
         strokeDasharray="8 8"
       />

@@ -40,7 +40,7 @@ function Street({ colors, layout }: BackdropProps): ReactNode {
         scale
       })}
     >
-      <Circle cx={292} cy={-338} r={58} fill={colors.gold.light} />
+      <Circle cx={292} cy={-338} r={58} fill={colors.amber.light} />
       <CloudBank placement={{ x: 0, y: -250 }} color={colors.petal.faint} />
       <DistantBirds placement={{ x: -290, y: -380 }} color={colors.petal.base} />
       <Sidewalk placement={ORIGIN} colors={colors} />

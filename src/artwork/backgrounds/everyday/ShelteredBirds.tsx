@@ -3,7 +3,6 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import type { ResolvedLayout } from "../../../types/scene";
-import { getRedRamp } from "../../derivedRamps";
 import { Songbird } from "../../motifs/animals/Songbird";
 import { Umbrella } from "../../motifs/sky/Umbrella";
 import { getTextEdges } from "../../paths/layoutBounds";
@@ -51,7 +50,7 @@ export function ShelteredBirds({ placement, colors }: ShelteredBirdsProps): Reac
       <Path
         d={HEART_PATH}
         transform={formatTransform({ x: 28, y: -190, scale: 1.4, rotation: 16 })}
-        fill={getRedRamp(colors).base}
+        fill={colors.red.base}
       />
     </G>
   );

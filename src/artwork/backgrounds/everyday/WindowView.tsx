@@ -39,23 +39,23 @@ const STAR_PLACEMENTS = [
 ];
 
 function DayLandscape({ colors }: { colors: ArtColors }): ReactNode {
-  const { foliage, gold, petal } = colors;
+  const { foliage, amber, petal } = colors;
   return (
     <>
       <G transform={formatTransform({ x: 100, y: -362, scale: 0.46 })}>
         <SunRays placement={ORIGIN} colors={colors} />
-        <Circle r={100} fill={gold.base} stroke={gold.pale} strokeWidth={7} />
+        <Circle r={100} fill={amber.base} stroke={amber.pale} strokeWidth={7} />
       </G>
       <Cloud
         placement={{ x: -130, y: -340, scale: 0.85 }}
         shape="flat"
-        ramp={gold}
+        ramp={amber}
         colors={colors}
       />
       <Cloud
         placement={{ x: 170, y: -214, scale: 0.7, isMirrored: true }}
         shape="flat"
-        ramp={gold}
+        ramp={amber}
         colors={colors}
       />
       <Swallow
@@ -63,7 +63,7 @@ function DayLandscape({ colors }: { colors: ArtColors }): ReactNode {
         ramp={petal}
         colors={colors}
       />
-      <Path d={FAR_HILL_PATH} fill={mixColors(foliage.pale, gold.pale, 0.45)} />
+      <Path d={FAR_HILL_PATH} fill={mixColors(foliage.pale, amber.pale, 0.45)} />
       <Path d={NEAR_HILL_PATH} fill={mixColors(foliage.light, foliage.pale, 0.7)} />
       <PoplarTrees placements={TREE_PLACEMENTS} ramp={createLightRamp(foliage)} />
     </>
@@ -71,11 +71,11 @@ function DayLandscape({ colors }: { colors: ArtColors }): ReactNode {
 }
 
 function NightLandscape({ colors }: { colors: ArtColors }): ReactNode {
-  const { foliage, gold } = colors;
+  const { foliage, amber } = colors;
   return (
     <>
       <LightGlows centers={[{ x: 106, y: -360 }]} radius={110} color={foliage.faint} />
-      <Path d={CRESCENT_PATH + repeatPath(SPARKLE_PATH, STAR_PLACEMENTS)} fill={gold.light} />
+      <Path d={CRESCENT_PATH + repeatPath(SPARKLE_PATH, STAR_PLACEMENTS)} fill={amber.light} />
       <Path d={FAR_HILL_PATH} fill={foliage.faint} />
       <Path d={NEAR_HILL_PATH} fill={colors.backgroundTint} />
       <PoplarTrees
@@ -93,7 +93,7 @@ export function WindowView({ opening, colors }: WindowViewProps): ReactNode {
   return (
     <PatternedShape
       pathData={buildPhotoOutlinePath(opening)}
-      fill={colors.isDark ? colors.black : colors.gold.pale}
+      fill={colors.isDark ? colors.black : colors.amber.pale}
     >
       <G transform={formatTransform({ x: centerX, y: y + height, scale: height / VIEW_HEIGHT })}>
         {colors.isDark ? <NightLandscape colors={colors} /> : <DayLandscape colors={colors} />}

@@ -5,7 +5,6 @@ import { SupperBouquet, SupperPosy } from "./SupperFlowers";
 import { SupperTable } from "./SupperTable";
 import type { BackdropProps } from "../../../types/artwork";
 import type { Size } from "../../../types/geometry";
-import { getRedRamp } from "../../derivedRamps";
 import { Candlestick } from "../../motifs/table/Candlestick";
 import { WineGlass } from "../../motifs/table/WineGlass";
 import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
@@ -43,7 +42,7 @@ export function SupperSetting({ colors, layout }: BackdropProps): ReactNode {
             )}
             <WineGlass
               placement={{ x: photoSlot ? centerpieceRadius + 126 : 362, y: 14 }}
-              ramp={side.isMirrored ? getRedRamp(colors) : gold}
+              ramp={side.isMirrored ? colors.red : gold}
               colors={colors}
             />
             {photoSlot && (

@@ -3,7 +3,6 @@ import { Circle, G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getRedRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
@@ -40,17 +39,17 @@ export function Bee({ placement, colors }: BeeProps): ReactNode {
         strokeWidth={3}
       />
       <RoundStroke d={WING_VEINS_PATH} stroke={colors.foliage.base} strokeWidth={2} />
-      <Path d={STINGER_PATH} fill={colors.gold.deep} />
+      <Path d={STINGER_PATH} fill={colors.yellow.deep} />
       <RoundStroke d={LEGS_AND_ANTENNAE_PATH} stroke={colors.line} strokeWidth={4} />
       <Path
         d={repeatPath(buildCirclePath(0, 0, 6.5), ANTENNA_TIP_PLACEMENTS)}
         fill={colors.petal.base}
       />
-      <Path d={BODY_PATH} fill={colors.gold.base} />
-      <Path d={BODY_SHADE_PATH} fill={colors.gold.dark} />
-      <Path d={STRIPES_PATH} fill={mixColors(colors.black, colors.gold.deep, 0.25)} />
-      <RoundStroke d={HIGHLIGHT_PATH} stroke={colors.gold.pale} strokeWidth={5} />
-      <Circle cx={-36} cy={38} r={9} fill={getRedRamp(colors).light} />
+      <Path d={BODY_PATH} fill={colors.yellow.base} />
+      <Path d={BODY_SHADE_PATH} fill={colors.yellow.dark} />
+      <Path d={STRIPES_PATH} fill={mixColors(colors.black, colors.yellow.deep, 0.25)} />
+      <RoundStroke d={HIGHLIGHT_PATH} stroke={colors.yellow.pale} strokeWidth={5} />
+      <Circle cx={-36} cy={38} r={9} fill={colors.red.light} />
       <Circle cx={-50} cy={20} r={6.5} fill={colors.black} />
       <Circle cx={-52} cy={18} r={2} fill={colors.white} />
       <RoundStroke d={SMILE_PATH} stroke={colors.black} strokeWidth={3} />

@@ -115,7 +115,7 @@ function PartyCat({ colors }: FigureProps): ReactNode {
           strokeWidth={3}
           strokeLinejoin="round"
         />
-        <Path d={HEART_PATH} transform="translate(0 188) scale(1.4)" fill={colors.petal.base} />
+        <Path d={HEART_PATH} transform="translate(0 188) scale(1.4)" fill={colors.red.base} />
       </AnimalTorso>
       <G transform="rotate(8)">
         <CatHead placement={ORIGIN} colors={colors} />

@@ -36,14 +36,14 @@ const BLANKET_STARS: readonly Placement[] = [
 
 /** A bunny under a blanket, lying in the bottom of a circle of radius 200 about the origin. */
 export function SleepingBunny({ placement, blanketRamp, colors }: SleepingBunnyProps): ReactNode {
-  const { white, gold } = colors;
+  const { white, red } = colors;
   return (
     <G transform={formatTransform(placement)}>
       <G transform={formatTransform(HEAD_PLACEMENT)}>
         <Path d={EARS_PATH} fill={mixColors(white, blanketRamp.pale, 0.25)} />
         <Path d={HEAD_PATH} fill={white} />
-        <Path d={INNER_EARS_PATH + NOSE_PATH} fill={gold.light} />
-        <SleepingFace placement={{ x: 0, y: 10 }} lineColor={colors.black} cheekColor={gold.pale} />
+        <Path d={INNER_EARS_PATH + NOSE_PATH} fill={red.light} />
+        <SleepingFace placement={{ x: 0, y: 10 }} lineColor={colors.black} cheekColor={red.pale} />
       </G>
       <Path d={BLANKET_PATH} fill={blanketRamp.base} />
       <Path d={BLANKET_SHADE_PATH} fill={blanketRamp.dark} />

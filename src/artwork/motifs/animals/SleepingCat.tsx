@@ -3,7 +3,6 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getRedRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { RoundStroke } from "../RoundStroke";
 
@@ -28,8 +27,7 @@ const WHISKERS_PATH = "M-38 18L-68 14M-38 24L-66 29M38 18L68 14M38 24L66 29";
 /** A sleeping tabby, 265 wide and 120 tall, lying on the origin. Its tail hangs down to y = 53. */
 export function SleepingCat({ placement, colors }: SleepingCatProps): ReactNode {
   const { gold, white } = colors;
-  const redRamp = getRedRamp(colors);
-  const stripeColor = mixColors(gold.dark, redRamp.deep, 0.4);
+  const stripeColor = mixColors(gold.dark, colors.red.deep, 0.4);
   const litColor = mixColors(gold.base, gold.light, 0.45);
   return (
     <G transform={formatTransform(placement)}>
@@ -43,7 +41,7 @@ export function SleepingCat({ placement, colors }: SleepingCatProps): ReactNode 
         <Path d={HEAD_PATH} fill={litColor} />
         <Path d={BROW_STRIPES_PATH} fill={stripeColor} />
         <Path d={MUZZLE_PATH} fill={white} />
-        <Path d={INNER_EARS_PATH + NOSE_PATH} fill={redRamp.dark} />
+        <Path d={INNER_EARS_PATH + NOSE_PATH} fill={colors.red.dark} />
         <RoundStroke d={FACE_PATH} stroke={colors.black} strokeWidth={2.8} />
         <RoundStroke d={WHISKERS_PATH} stroke={white} strokeWidth={1.8} />
       </G>

@@ -3,7 +3,6 @@ import { Circle, G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getRedRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { RoundStroke } from "../RoundStroke";
 
@@ -52,7 +51,6 @@ export function Songbird({
   hasScarf
 }: SongbirdProps): ReactNode {
   const { gold, white } = colors;
-  const redRamp = getRedRamp(colors);
   const wing = isReaching ? REACHING_WING : FOLDED_WING;
   return (
     <G transform={formatTransform(placement)}>
@@ -66,7 +64,7 @@ export function Songbird({
       <Path d={wing.outline} fill={ramp.dark} />
       <RoundStroke d={wing.feathers} stroke={ramp.light} strokeWidth={2.2} />
       <Path d={BEAK_PATH} fill={gold.dark} />
-      <Circle cx={27} cy={-124} r={9} fill={redRamp.light} />
+      <Circle cx={27} cy={-124} r={9} fill={colors.red.light} />
       <RoundStroke d="M32-141Q40-132 49-141" stroke={colors.black} strokeWidth={3.2} />
       {hasScarf && (
         <>

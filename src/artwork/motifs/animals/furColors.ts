@@ -1,6 +1,5 @@
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getPartyRamps } from "../../derivedRamps";
 
 export type AnimalSpecies = "bear" | "fox" | "rabbit" | "cat";
 
@@ -8,20 +7,19 @@ export type FurColors = { base: string; shade: string; light: string; blush: str
 
 /** Returns natural fur colors for `species`, mixed from the palette. */
 export function getFurColors(species: AnimalSpecies, colors: ArtColors): FurColors {
-  const { gold, foliage, white, black } = colors;
-  const { berry } = getPartyRamps(colors);
-  const brown = mixColors(gold.deep, berry.deep, 0.35);
+  const { amber, gold, foliage, white, black } = colors;
+  const brown = mixColors(amber.deep, colors.red.deep, 0.35);
   const createFur = (base: string, shadowColor: string): FurColors => ({
     base,
     shade: mixColors(base, shadowColor, 0.24),
-    light: mixColors(base, gold.pale, 0.85),
-    blush: colors.isDark ? berry.base : mixColors(berry.light, berry.pale, 0.15)
+    light: mixColors(base, amber.pale, 0.85),
+    blush: colors.isDark ? colors.red.base : mixColors(colors.red.light, colors.red.pale, 0.15)
   });
   switch (species) {
     case "bear":
-      return createFur(mixColors(brown, gold.light, 0.18), black);
+      return createFur(mixColors(brown, amber.light, 0.18), black);
     case "fox":
-      return createFur(mixColors(gold.dark, berry.base, 0.42), berry.deep);
+      return createFur(mixColors(gold.dark, colors.red.base, 0.42), colors.red.deep);
     case "rabbit":
       return createFur(white, brown);
     case "cat":

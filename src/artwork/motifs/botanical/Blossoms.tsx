@@ -20,7 +20,7 @@ export function Blossoms({ placements, ramp, colors }: BlossomsProps): ReactNode
       <Path d={repeatPath(repeatPath(PETAL_MARK_PATH, petals), placements)} fill={ramp.dark} />
       <Path
         d={repeatPath(buildCirclePath(0, 0, 22), placements)}
-        fill={ramp === colors.gold ? colors.white : colors.gold.base}
+        fill={ramp === colors.gold ? colors.white : colors.amber.base}
       />
     </>
   );

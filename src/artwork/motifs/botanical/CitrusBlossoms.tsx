@@ -21,7 +21,7 @@ export function CitrusBlossoms({ placements, colors }: CitrusBlossomsProps): Rea
     <>
       <Path d={repeatRing(PETAL_PATH, 5)} fill={colors.white} />
       <Path d={repeatRing(PETAL_SHADE_PATH, 5)} fill={createWhiteRamp(colors).dark} />
-      <Path d={repeatRing(STAMEN_PATH, 10)} fill={colors.gold.dark} />
+      <Path d={repeatRing(STAMEN_PATH, 10)} fill={colors.yellow.dark} />
       <Path d={repeatPath(buildCirclePath(0, 0, 12), placements)} fill={colors.foliage.base} />
     </>
   );

@@ -41,20 +41,20 @@ const getPaths = once(() => {
 
 /** A daisy head of radius 100, centered on the origin. Its disc is dark when `ramp` is `gold`. */
 export function Daisy({ placement, ramp, colors }: DaisyProps): ReactNode {
-  const { gold, black } = colors;
-  const hasDarkDisc = ramp === gold;
+  const { amber, black } = colors;
+  const hasDarkDisc = ramp === colors.gold;
   const paths = getPaths();
   return (
     <G transform={formatTransform(placement)}>
       <Path d={paths.backPetals} fill={ramp.dark} />
       <Path d={paths.frontPetals} fill={mixColors(ramp.base, ramp.light, 0.4)} />
       <Path d={paths.veins} fill={ramp.dark} />
-      <Path d={DISC_PATH} fill={hasDarkDisc ? black : gold.dark} />
+      <Path d={DISC_PATH} fill={hasDarkDisc ? black : amber.dark} />
       <Path
         d={DISC_HIGHLIGHT_PATH}
-        fill={hasDarkDisc ? mixColors(black, gold.deep, 0.3) : gold.base}
+        fill={hasDarkDisc ? mixColors(black, amber.deep, 0.3) : amber.base}
       />
-      <Path d={paths.seeds} fill={gold.light} />
+      <Path d={paths.seeds} fill={amber.light} />
     </G>
   );
 }

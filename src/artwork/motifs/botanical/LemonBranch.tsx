@@ -58,7 +58,7 @@ export function LemonBranch({ placement, shape, colors }: LemonBranchProps): Rea
       <Leaves placements={shape.leaves} ramp={foliage} />
       <Path d={repeatPath(LEAF_GLOSS_PATH, shape.leaves)} fill={colors.white} fillOpacity={0.45} />
       {shape.lemons.map((lemon, index) => (
-        <Lemon key={index} placement={lemon} ramp={gold} />
+        <Lemon key={index} placement={lemon} ramp={colors.yellow} />
       ))}
       <Path d={repeatPath(CALYX_PATH, shape.lemons)} fill={stemColor} />
       <Leaves placements={shape.frontLeaves} ramp={frontRamp} />

@@ -51,7 +51,7 @@ export function Peony({ placement, ramp, colors }: PeonyProps): ReactNode {
       <Path d={paths.veins} fill={ramp.pale} />
       <Path d={paths.middlePetals} fill={ramp.dark} />
       <Path d={paths.innerPetals} fill={ramp.deep} />
-      <Path d={paths.stamens} fill={colors.gold.light} />
+      <Path d={paths.stamens} fill={colors.amber.light} />
       <Path d={SIDE_CUP_PATH} fill={mixColors(ramp.base, ramp.light, 0.6)} />
       <Path d={FRONT_CUP_PATH} fill={mixColors(ramp.light, ramp.pale, 0.4)} />
       <Path d={CUP_VEIN_PATH} fill={ramp.dark} fillOpacity={0.55} />

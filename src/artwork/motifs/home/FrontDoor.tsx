@@ -24,7 +24,7 @@ export function FrontDoor({ placement, ramp, colors }: FrontDoorProps): ReactNod
       <Path d={PANELS_PATH} fill={ramp.dark} />
       <Path
         d={FANLIGHT_PATH + MAIL_SLOT_PATH + buildCirclePath(14, -42, 2.5)}
-        fill={colors.gold.light}
+        fill={colors.amber.light}
       />
       <RoundStroke d={FANLIGHT_PATH + FANLIGHT_BARS_PATH} stroke={ramp.deep} strokeWidth={1.8} />
     </G>

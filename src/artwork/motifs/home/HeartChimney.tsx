@@ -20,13 +20,13 @@ const LARGE_HEART: Placement = { x: -52, y: -70, scale: 2.8, rotation: -16 };
 
 /** A chimney with its cap at the origin. Hearts of smoke drift up and left, to (-82, -100). */
 export function HeartChimney({ placement, ramp, colors }: HeartChimneyProps): ReactNode {
-  const { petal, white } = colors;
+  const { red, white } = colors;
   return (
     <G transform={formatTransform(placement)}>
       <Path d={STACK_PATH} fill={ramp.dark} />
       <Path d={CAP_PATH} fill={ramp.deep} />
-      <Path d={repeatPath(HEART_PATH, SMALL_HEARTS)} fill={petal.light} />
-      <Path d={repeatPath(HEART_PATH, [LARGE_HEART])} fill={petal.base} />
+      <Path d={repeatPath(HEART_PATH, SMALL_HEARTS)} fill={red.light} />
+      <Path d={repeatPath(HEART_PATH, [LARGE_HEART])} fill={red.base} />
       <RoundStroke
         d={repeatPath(SHEEN_PATH, [LARGE_HEART])}
         stroke={white}

@@ -38,13 +38,13 @@ const PATHS_BY_SHAPE = {
 
 /** Windows 44 wide and at most 60 tall, each centered on its placement. */
 export function LitWindows({ placements, shape, frameColor, colors }: LitWindowsProps): ReactNode {
-  const { gold, white } = colors;
+  const { amber, white } = colors;
   const { pane, curtains, bars, trim } = PATHS_BY_SHAPE[shape];
   return (
     <>
       <RoundStroke d={repeatPath(pane + trim, placements)} stroke={white} strokeWidth={6.5} />
-      <Path d={repeatPath(pane, placements)} fill={gold.pale} />
-      <Path d={repeatPath(curtains, placements)} fill={mixColors(gold.base, gold.light, 0.3)} />
+      <Path d={repeatPath(pane, placements)} fill={amber.pale} />
+      <Path d={repeatPath(curtains, placements)} fill={mixColors(amber.base, amber.light, 0.3)} />
       <RoundStroke d={repeatPath(pane + bars, placements)} stroke={frameColor} strokeWidth={2} />
     </>
   );

@@ -28,7 +28,7 @@ export function MobileHanger({
   ramp,
   colors
 }: MobileHangerProps): ReactNode {
-  const { gold, white } = colors;
+  const { amber, white } = colors;
   const getBarPoint = (x: number): Point => ({ x, y: Math.round(BAR_DROP * (x / halfWidth) ** 2) });
   const barPath = `M${-halfWidth} ${BAR_DROP}Q0 ${-BAR_DROP} ${halfWidth} ${BAR_DROP}`;
   const stringsPath = stringEnds.map(({ x, y }) => `M${x} ${getBarPoint(x).y}V${y}`).join("");
@@ -39,14 +39,14 @@ export function MobileHanger({
     <>
       <G fill="none" strokeLinecap="round">
         <Path d={`M0-300V0${stringsPath}`} stroke={white} strokeWidth={2.6} />
-        <Path d={barPath} stroke={gold.base} strokeWidth={15} />
-        <Path d={barPath} transform="translate(0 -3)" stroke={gold.light} strokeWidth={8} />
+        <Path d={barPath} stroke={amber.base} strokeWidth={15} />
+        <Path d={barPath} transform="translate(0 -3)" stroke={amber.light} strokeWidth={8} />
         <Path d={repeatPath(KNOT_PATH, knots)} stroke={white} strokeWidth={3} />
       </G>
-      <Path d={repeatPath(buildCirclePath(0, 0, 15), barEnds)} fill={gold.light} />
+      <Path d={repeatPath(buildCirclePath(0, 0, 15), barEnds)} fill={amber.light} />
       <Path d={repeatPath(smallBeadsPath, beads)} fill={ramp.light} />
-      <Path d={repeatPath(buildCirclePath(0, 0, 10), beads)} fill={gold.base} />
-      <Path d={repeatPath(buildCirclePath(-3, -4, 3), [...beads, ...barEnds])} fill={gold.pale} />
+      <Path d={repeatPath(buildCirclePath(0, 0, 10), beads)} fill={amber.base} />
+      <Path d={repeatPath(buildCirclePath(-3, -4, 3), [...beads, ...barEnds])} fill={amber.pale} />
       <Bow placement={{ x: 0, y: 0, scale: 0.66 }} ramp={ramp} hasLongTails />
     </>
   );

@@ -28,10 +28,10 @@ export function NurseryMobile({
   ramp,
   colors
 }: NurseryMobileProps): ReactNode {
-  const { gold } = colors;
+  const { amber } = colors;
   const innerHeart = { x: -0.66 * halfSpan, y: 92, scale: 2 };
-  const innerStar = { x: 0.64 * halfSpan, y: 99, scale: 0.78, rotation: 8, ramp: gold };
-  const lowestStar = { x: -halfSpan, y: 486, scale: 1, rotation: -6, ramp: gold };
+  const innerStar = { x: 0.64 * halfSpan, y: 99, scale: 0.78, rotation: 8, ramp: amber };
+  const lowestStar = { x: -halfSpan, y: 486, scale: 1, rotation: -6, ramp: amber };
   const lowestHeart = { x: halfSpan, y: 496, scale: 3 };
   const stars = [
     innerStar,
@@ -64,7 +64,7 @@ export function NurseryMobile({
           <SleepingFace
             placement={{ ...cloud, scale: 0.72 }}
             lineColor={colors.black}
-            cheekColor={gold.light}
+            cheekColor={colors.red.light}
           />
         </G>
       ))}
@@ -73,8 +73,8 @@ export function NurseryMobile({
       ))}
       <Path
         d={repeatPath(HEART_PATH, [innerHeart, lowestHeart])}
-        fill={gold.light}
-        stroke={gold.base}
+        fill={colors.red.light}
+        stroke={colors.red.base}
         strokeWidth={4}
         strokeLinejoin="round"
       />

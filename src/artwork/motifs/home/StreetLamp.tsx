@@ -16,8 +16,8 @@ const GLASS_PATH = "M-8-132L-14-160H14L8-132Z";
 export function StreetLamp({ placement, colors }: StreetLampProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
-      <Circle cy={-148} r={30} fill={colors.gold.pale} fillOpacity={0.75} />
-      <Path d={GLASS_PATH} fill={colors.gold.base} />
+      <Circle cy={-148} r={30} fill={colors.amber.pale} fillOpacity={0.75} />
+      <Path d={GLASS_PATH} fill={colors.amber.base} />
       <RoundStroke d={`${GLASS_PATH}M0-132V-160`} stroke={colors.black} strokeWidth={2.2} />
       <Path d={POST_PATH + HOOD_PATH} fill={colors.black} />
     </G>

@@ -27,7 +27,7 @@ export function StringLights({
   bulbScale,
   colors
 }: StringLightsProps): ReactNode {
-  const { gold, foliage, isDark } = colors;
+  const { amber, foliage, isDark } = colors;
   const bulbs = createCurvePlacements(curve, bulbCount).map((bulb, index) => ({
     ...bulb,
     rotation: 7 * Math.sin(2.2 * index),
@@ -38,10 +38,10 @@ export function StringLights({
       <LightGlows
         centers={bulbs.map(({ x, y }) => ({ x, y: y + BULB_CENTER_Y * bulbScale }))}
         radius={GLOW_RADIUS * bulbScale}
-        color={gold.base}
+        color={amber.base}
       />
       <RoundStroke d={buildCurvePath(curve)} stroke={foliage.dark} strokeWidth={3} />
-      <Path d={repeatPath(BULB_PATH, bulbs)} fill={isDark ? gold.light : gold.base} />
+      <Path d={repeatPath(BULB_PATH, bulbs)} fill={isDark ? amber.light : amber.base} />
       <Path d={repeatPath(CORE_PATH, bulbs)} fill={colors.white} />
       <Path d={repeatPath(SOCKET_PATH, bulbs)} fill={foliage.dark} />
     </>

@@ -35,19 +35,23 @@ const CAP_RIBS_PATH =
 
 /** A crescent of radius 100 about the origin, open to the upper right. Its cap reaches y = -126. */
 export function SleepingMoon({ placement, capRamp, colors }: SleepingMoonProps): ReactNode {
-  const { gold, white } = colors;
+  const { amber, white } = colors;
   const pompomPath = buildRadialPath(buildCirclePath(0, -5, 5.5), 7);
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={CRESCENT_PATH} fill={gold.pale} />
-      <Path d={SHADE_PATH} fill={mixColors(gold.base, gold.light, 0.7)} />
-      <Path d={HIGHLIGHT_PATH} fill={mixColors(gold.pale, white, 0.6)} />
-      <Path d={repeatPath(buildCirclePath(0, 0, 1), CRATERS)} fill={gold.base} fillOpacity={0.35} />
+      <Path d={CRESCENT_PATH} fill={amber.pale} />
+      <Path d={SHADE_PATH} fill={mixColors(amber.base, amber.light, 0.7)} />
+      <Path d={HIGHLIGHT_PATH} fill={mixColors(amber.pale, white, 0.6)} />
+      <Path
+        d={repeatPath(buildCirclePath(0, 0, 1), CRATERS)}
+        fill={amber.base}
+        fillOpacity={0.35}
+      />
       <Path d={STITCH_PATH} fill="none" stroke={white} strokeWidth={0.9} strokeDasharray="3.5 3" />
       <SleepingFace
         placement={{ x: -57, y: 27, scale: 0.47, rotation: -16 }}
         lineColor={colors.black}
-        cheekColor={mixColors(gold.base, gold.light, 0.4)}
+        cheekColor={colors.red.light}
       />
       <Path d={CAP_PATH} fill={capRamp.base} />
       <Path d={CAP_STRIPES_PATH} fill={capRamp.pale} />

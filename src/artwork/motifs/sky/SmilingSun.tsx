@@ -4,7 +4,6 @@ import { Circle, G, Path } from "react-native-svg";
 import { SunRays } from "./SunRays";
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getRedRamp } from "../../derivedRamps";
 import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
 import { buildCirclePath } from "../../paths/shapes";
 import { RoundStroke } from "../RoundStroke";
@@ -20,23 +19,22 @@ const FRECKLES_PATH = "M-59 6h.1M-50 4h.1M-53 13h.1M59 6h.1M50 4h.1M53 13h.1";
 
 /** A smiling sun centered on the origin. Its disc has radius 100 and its rays reach radius 146. */
 export function SmilingSun({ placement, colors }: SmilingSunProps): ReactNode {
-  const { gold } = colors;
-  const redRamp = getRedRamp(colors);
+  const { amber } = colors;
   return (
     <G transform={formatTransform(placement)}>
       <SunRays placement={ORIGIN} colors={colors} />
-      <Circle r={100} fill={gold.base} stroke={gold.pale} strokeWidth={3} />
-      <Path d={LIT_SIDE_PATH} fill={mixColors(gold.base, gold.light, 0.55)} />
-      <RoundStroke d={SHINE_PATH} stroke={gold.pale} strokeWidth={5} />
+      <Circle r={100} fill={amber.base} stroke={amber.pale} strokeWidth={3} />
+      <Path d={LIT_SIDE_PATH} fill={mixColors(amber.base, amber.light, 0.55)} />
+      <RoundStroke d={SHINE_PATH} stroke={amber.pale} strokeWidth={5} />
       <Path
         d={buildCirclePath(-54, 8, 15) + buildCirclePath(54, 8, 15)}
-        fill={colors.isDark ? redRamp.dark : mixColors(redRamp.base, redRamp.light, 0.5)}
+        fill={colors.isDark ? colors.red.dark : mixColors(colors.red.base, colors.red.light, 0.5)}
         fillOpacity={0.85}
       />
-      <RoundStroke d={FRECKLES_PATH} stroke={gold.pale} strokeWidth={2.6} />
+      <RoundStroke d={FRECKLES_PATH} stroke={amber.pale} strokeWidth={2.6} />
       <RoundStroke
         d={NOSE_AND_BROWS_PATH}
-        stroke={mixColors(gold.dark, redRamp.deep, 0.3)}
+        stroke={mixColors(amber.dark, colors.red.deep, 0.3)}
         strokeWidth={3}
       />
       <RoundStroke d={EYES_AND_MOUTH_PATH} stroke={colors.black} strokeWidth={4.6} />

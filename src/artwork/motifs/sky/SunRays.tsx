@@ -3,7 +3,6 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getRedRamp } from "../../derivedRamps";
 import { createRadialPlacements, formatTransform, type Placement } from "../../paths/placement";
 import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
@@ -19,19 +18,19 @@ const PETAL_PATH = "M-13-94C-14-110-8-122 0-129C8-122 14-110 13-94Z";
 
 /** A ring of sun rays from radius 95 to radius 146, centered on the origin. */
 export function SunRays({ placement, colors }: SunRaysProps): ReactNode {
-  const { gold } = colors;
+  const { amber } = colors;
   const flames = createRadialPlacements(RAY_COUNT);
   const petals = createRadialPlacements(RAY_COUNT, 180 / RAY_COUNT);
   return (
     <G transform={formatTransform(placement)}>
       <Path
         d={repeatPath(PETAL_PATH + buildCirclePath(0, -138, 2.8), petals)}
-        fill={mixColors(gold.dark, getRedRamp(colors).base, 0.5)}
+        fill={mixColors(amber.dark, colors.red.base, 0.5)}
       />
-      <Path d={repeatPath(FLAME_PATH, flames)} fill={gold.base} />
+      <Path d={repeatPath(FLAME_PATH, flames)} fill={amber.base} />
       <Path
         d={repeatPath(FLAME_HIGHLIGHT_PATH, flames)}
-        fill={mixColors(gold.base, gold.light, 0.6)}
+        fill={mixColors(amber.base, amber.light, 0.6)}
       />
     </G>
   );

@@ -28,7 +28,7 @@ export function BirthdayCandles({ placements, ramp, colors }: BirthdayCandlesPro
     <>
       <Path
         d={repeatPath(buildCirclePath(0, -103, 29), placements)}
-        fill={colors.gold.light}
+        fill={colors.amber.light}
         fillOpacity={colors.isDark ? 0.18 : 0.3}
       />
       <Flames placements={flames} colors={colors} />

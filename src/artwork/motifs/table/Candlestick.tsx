@@ -17,16 +17,16 @@ const DRIP_PATH = "M-8-208Q0-204 8-211L9-190Q6-184 3-190Q0-196-2-188V-172Q-6-164
 
 /** A lit taper in a brass holder, 64 wide and 256 tall, standing on the origin. Its glow ends at y = -296. */
 export function Candlestick({ placement, ramp, colors }: CandlestickProps): ReactNode {
-  const { gold } = colors;
+  const { amber } = colors;
   return (
     <G transform={formatTransform(placement)}>
-      <LightGlows centers={[{ x: 0, y: -230 }]} radius={66} color={gold.base} />
+      <LightGlows centers={[{ x: 0, y: -230 }]} radius={66} color={amber.base} />
       <Path d={WAX_PATH} fill={ramp.base} />
       <Path d={DRIP_PATH} fill={ramp.pale} />
-      <Path d={HOLDER_PATH} fill={gold.base} />
+      <Path d={HOLDER_PATH} fill={amber.base} />
       <Flames placements={[{ x: 0, y: -214 }]} colors={colors} />
-      <RoundStroke d={HOLDER_SHINE_PATH} stroke={gold.pale} strokeWidth={3} />
-      <RoundStroke d="M0-207V-217M-12-75H12M-5-25H5M-4-47H4" stroke={gold.deep} strokeWidth={2} />
+      <RoundStroke d={HOLDER_SHINE_PATH} stroke={amber.pale} strokeWidth={3} />
+      <RoundStroke d="M0-207V-217M-12-75H12M-5-25H5M-4-47H4" stroke={amber.deep} strokeWidth={2} />
     </G>
   );
 }

@@ -34,19 +34,19 @@ const BUBBLES: readonly Placement[] = [
 
 /** A cut-glass coupe, 200 wide at the rim and 300 tall, with the center of its foot at the origin. */
 export function ChampagneCoupe({ placement, colors }: ChampagneCoupeProps): ReactNode {
-  const { gold, foliage, white } = colors;
+  const { yellow, foliage, white } = colors;
   return (
     <G transform={formatTransform(placement)}>
       <Path d={STEM_PATH} fill={mixColors(foliage.pale, white, 0.6)} />
       <Path d={STEM_SHADE_PATH} fill={foliage.light} />
       <Path d={BOWL_PATH} fill={foliage.pale} fillOpacity={0.5} stroke={white} strokeWidth={2.5} />
-      <Path d={CHAMPAGNE_PATH} fill={gold.base} />
-      <Path d={CHAMPAGNE_SHADE_PATH} fill={gold.dark} />
-      <Path d={FOAM_PATH} fill={gold.pale} />
-      <RoundStroke d={buildSymmetricPath(FACETS_PATH)} stroke={gold.pale} strokeWidth={1.6} />
+      <Path d={CHAMPAGNE_PATH} fill={yellow.base} />
+      <Path d={CHAMPAGNE_SHADE_PATH} fill={yellow.dark} />
+      <Path d={FOAM_PATH} fill={yellow.pale} />
+      <RoundStroke d={buildSymmetricPath(FACETS_PATH)} stroke={yellow.pale} strokeWidth={1.6} />
       <Path d={repeatPath(buildCirclePath(0, 0, 1), BUBBLES)} fill={white} />
       <RoundStroke d={SHEEN_PATH} stroke={white} strokeWidth={4} strokeOpacity={0.8} />
-      <RoundStroke d={GILDING_PATH} stroke={gold.base} strokeWidth={5} />
+      <RoundStroke d={GILDING_PATH} stroke={yellow.base} strokeWidth={5} />
     </G>
   );
 }

@@ -35,10 +35,13 @@ export function ChampagneFlute({ placement, ribbonRamp, colors }: ChampagneFlute
         strokeWidth={3}
         strokeLinejoin="round"
       />
-      <Path d={WINE_PATH} fill={colors.gold.base} />
-      <Path d={WINE_SHADE_PATH} fill={colors.gold.dark} />
+      <Path d={WINE_PATH} fill={colors.yellow.base} />
+      <Path d={WINE_SHADE_PATH} fill={colors.yellow.dark} />
       <RoundStroke d={HIGHLIGHT_PATH} stroke={colors.white} strokeWidth={4} />
-      <Path d={repeatPath(buildCirclePath(0, 0, 2.8), BUBBLE_PLACEMENTS)} fill={colors.gold.pale} />
+      <Path
+        d={repeatPath(buildCirclePath(0, 0, 2.8), BUBBLE_PLACEMENTS)}
+        fill={colors.yellow.pale}
+      />
       <Bow placement={{ x: 0, y: -36, scale: 0.36 }} ramp={ribbonRamp} />
     </G>
   );

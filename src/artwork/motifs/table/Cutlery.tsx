@@ -37,12 +37,12 @@ export function Cutlery({ placement, kind, ramp, colors }: CutleryProps): ReactN
         fill={colors.black}
         fillOpacity={0.18}
       />
-      <Path d={outline} fill={colors.gold.base} />
+      <Path d={outline} fill={colors.amber.base} />
       <Path d={HANDLE_PATH} fill={ramp.base} />
       <Path d={HANDLE_SHADE_PATH} fill={ramp.dark} />
       <RoundStroke
         d={`${shine}M-9 9H9M0 60v1M0 92v1M0 124v1`}
-        stroke={colors.gold.pale}
+        stroke={colors.amber.pale}
         strokeWidth={5}
       />
     </G>

@@ -14,7 +14,7 @@ const CORE_PATH = "M0-23C3-17 6-14 6-9C6-1-6-1-6-9C-6-14-2-17 0-23Z";
 export function Flames({ placements, colors }: FlamesProps): ReactNode {
   return (
     <>
-      <Path d={repeatPath(FLAME_PATH, placements)} fill={colors.gold.base} />
+      <Path d={repeatPath(FLAME_PATH, placements)} fill={colors.amber.base} />
       <Path d={repeatPath(CORE_PATH, placements)} fill={colors.white} />
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { createCrustRamp, getRedRamp } from "../../derivedRamps";
+import { createCrustRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
@@ -24,7 +24,6 @@ const FILLING_AREA = { x: -80, y: -80, width: 160, height: 160 };
 /** A berry pie with a woven top, seen from above. It has radius 100 and is centered on the origin. */
 export function LatticePie({ placement, colors }: LatticePieProps): ReactNode {
   const crust = createCrustRamp(colors);
-  const berry = getRedRamp(colors);
   const crossings = STRIP_OFFSETS.flatMap((x) => STRIP_OFFSETS.map((y) => ({ x, y }))).filter(
     (_, index) => index % 2 === 0
   );
@@ -36,8 +35,8 @@ export function LatticePie({ placement, colors }: LatticePieProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
       <Circle r={94} fill={crust.dark} />
-      <PatternedShape pathData={buildCirclePath(0, 0, 84)} fill={berry.deep}>
-        <Path d={buildDotsPath(6.5, 17)} fill={berry.base} />
+      <PatternedShape pathData={buildCirclePath(0, 0, 84)} fill={colors.red.deep}>
+        <Path d={buildDotsPath(6.5, 17)} fill={colors.red.base} />
         <G fill={crust.light} stroke={crust.base} strokeWidth={2}>
           <Path
             d={repeatPath(

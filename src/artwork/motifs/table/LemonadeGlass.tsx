@@ -24,21 +24,21 @@ const STRAW_PATH = "M20 10L112-70";
 
 /** A glass of lemonade seen from above, of radius 100 and centered on the origin, with a straw to (120, -78). */
 export function LemonadeGlass({ placement, colors }: LemonadeGlassProps): ReactNode {
-  const { gold, foliage, white } = colors;
+  const { yellow, foliage, white } = colors;
   return (
     <G transform={formatTransform(placement)}>
       <Circle cx={4} cy={7} r={100} fill={colors.black} fillOpacity={0.16} />
       <Circle r={96} fill={foliage.pale} stroke={white} strokeWidth={8} />
-      <Circle r={83} fill={gold.light} />
+      <Circle r={83} fill={yellow.light} />
       <Path
         d={repeatPath(ICE_PATH, ICE_PLACEMENTS)}
-        fill={gold.pale}
+        fill={yellow.pale}
         stroke={white}
         strokeWidth={3}
       />
       <G transform={formatTransform({ x: -26, y: -18 })}>
-        <Circle r={45} fill={white} stroke={gold.base} strokeWidth={7} />
-        <Path d={buildRadialPath(LEMON_SEGMENT_PATH, 8)} fill={gold.base} />
+        <Circle r={45} fill={white} stroke={yellow.base} strokeWidth={7} />
+        <Path d={buildRadialPath(LEMON_SEGMENT_PATH, 8)} fill={yellow.base} />
       </G>
       <Leaves placements={MINT_PLACEMENTS} ramp={foliage} />
       <RoundStroke d={STRAW_PATH} stroke={colors.petal.base} strokeWidth={15} />

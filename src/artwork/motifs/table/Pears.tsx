@@ -16,11 +16,11 @@ const STALK_AND_LEAF_PATH = "M-1-46L-4-58H-1L1-52C4-60 12-62 18-60C16-53 8-49 1.
 export function Pears({ placements, colors }: PearsProps): ReactNode {
   return (
     <>
-      <Path d={repeatPath(PEAR_PATH, placements)} fill={colors.gold.base} />
-      <Path d={repeatPath(SHADE_PATH, placements)} fill={colors.gold.dark} />
+      <Path d={repeatPath(PEAR_PATH, placements)} fill={colors.yellow.base} />
+      <Path d={repeatPath(SHADE_PATH, placements)} fill={colors.yellow.dark} />
       <RoundStroke
         d={repeatPath("M-13-13Q-14-20-9-25", placements)}
-        stroke={colors.gold.pale}
+        stroke={colors.yellow.pale}
         strokeWidth={2.5}
       />
       <Path d={repeatPath(STALK_AND_LEAF_PATH, placements)} fill={colors.foliage.dark} />

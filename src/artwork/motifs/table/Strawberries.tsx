@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
-import { getRedRamp } from "../../derivedRamps";
 import type { Placement } from "../../paths/placement";
 import { repeatPath } from "../../paths/repeatPath";
 
@@ -34,14 +33,14 @@ const SEED_PLACEMENTS = [
 
 /** One strawberry centered on each placement, 150 wide and 188 tall with its stalk up. */
 export function Strawberries({ placements, colors }: StrawberriesProps): ReactNode {
-  const ramp = getRedRamp(colors);
+  const ramp = colors.red;
   return (
     <>
       <Path d={repeatPath(FRUIT_PATH, placements)} fill={ramp.dark} />
       <Path d={repeatPath(LIT_SIDE_PATH, placements)} fill={ramp.base} />
       <Path
         d={repeatPath(repeatPath(SEED_PATH, SEED_PLACEMENTS), placements)}
-        fill={colors.gold.pale}
+        fill={colors.yellow.pale}
       />
       <Path d={repeatPath(HIGHLIGHT_PATH, placements)} fill={ramp.light} />
       <Path d={repeatPath(STALK_PATH, placements)} fill={colors.foliage.dark} />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { ArtColors, ColorRamp } from "../../../types/artwork";
+import { createCrustRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { buildRadialPath, buildSymmetricPath, repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
@@ -58,7 +59,7 @@ export function Teacup({ placement, ramp, colors, pattern, isEmpty }: TeacupProp
       <Path d={patternPath} fill={colors.white} />
       <Path d={BOWL_SHADE_PATH} fill={ramp.deep} fillOpacity={0.22} />
       <Path d={RIM_PATH} fill={colors.white} stroke={ramp.dark} strokeWidth={5} />
-      <Path d={TEA_PATH} fill={isEmpty ? ramp.pale : colors.gold.deep} />
+      <Path d={TEA_PATH} fill={isEmpty ? ramp.pale : createCrustRamp(colors).dark} />
     </G>
   );
 }

@@ -9,7 +9,7 @@ import { DripIcing } from "./DripIcing";
 import { RoundBerries } from "./RoundBerries";
 import { Strawberries } from "./Strawberries";
 import type { ArtColors } from "../../../types/artwork";
-import { createWhiteRamp, getPartyRamps } from "../../derivedRamps";
+import { createWhiteRamp, getContrastRamp } from "../../derivedRamps";
 import { formatTransform, type Placement, selectByStride } from "../../paths/placement";
 import { repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
@@ -62,26 +62,25 @@ const BLOSSOMS: readonly Placement[] = [
 ];
 
 function SwagTier({ colors }: TierProps): ReactNode {
-  const { berry } = getPartyRamps(colors);
   const swags = createRimPlacements({ ...BOTTOM_RIM, radius: BOTTOM_RIM.radius - 6 }, 5);
   const beads = createRimPlacements({ ...BOTTOM_RIM, radius: BOTTOM_RIM.radius + 3 }, 32);
   return (
-    <CakeTier rim={BOTTOM_RIM} height={134} ramp={berry} colors={colors}>
+    <CakeTier rim={BOTTOM_RIM} height={134} ramp={colors.red} colors={colors}>
       <Path d={repeatPath(SWAG_PATH, swags)} fill={colors.white} />
       <RoundStroke
         d={repeatPath(SWAG_PEARLS_PATH, swags)}
-        stroke={berry.pale}
+        stroke={colors.red.pale}
         strokeWidth={6.5}
         strokeDasharray="0.1 11.4"
       />
-      <Path d={repeatPath(buildCirclePath(0, 2, 7.5), beads)} fill={berry.pale} />
+      <Path d={repeatPath(buildCirclePath(0, 2, 7.5), beads)} fill={colors.red.pale} />
     </CakeTier>
   );
 }
 
 function SprinkleTier({ colors }: TierProps): ReactNode {
-  const { berry, contrast } = getPartyRamps(colors);
-  const sprinkleRamps = [berry, colors.foliage, contrast];
+  const contrast = getContrastRamp(colors);
+  const sprinkleRamps = [colors.red, colors.foliage, contrast];
   const sprinkles = scatterPlacements({
     area: { x: -152, y: -326, width: 304, height: 66 },
     spacing: 23,
@@ -104,7 +103,7 @@ function SprinkleTier({ colors }: TierProps): ReactNode {
 
 /** A three-tier cake with lit candles on a stand: 524 wide and 620 tall, standing on the origin. */
 export function TieredCake({ placement, colors }: TieredCakeProps): ReactNode {
-  const { contrast } = getPartyRamps(colors);
+  const contrast = getContrastRamp(colors);
   return (
     <G transform={formatTransform(placement)}>
       <CakeStand ramp={colors.foliage} />

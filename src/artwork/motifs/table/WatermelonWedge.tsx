@@ -3,7 +3,6 @@ import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getRedRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { repeatPath } from "../../paths/repeatPath";
 
@@ -26,7 +25,7 @@ const SEED_PLACEMENTS = [
 
 /** A watermelon wedge, 105 wide and 100 tall. The origin is its tip and its rind is at the top. */
 export function WatermelonWedge({ placement, colors }: WatermelonWedgeProps): ReactNode {
-  const flesh = getRedRamp(colors);
+  const flesh = colors.red;
   return (
     <G transform={formatTransform(placement)}>
       <Path d={SIDE_PATH} fill={colors.black} fillOpacity={0.16} />

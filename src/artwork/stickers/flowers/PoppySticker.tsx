@@ -21,10 +21,10 @@ export function PoppySticker({ colors }: StickerArtProps): ReactNode {
       <RoundStroke d={STEMS_PATH} stroke={colors.foliage.dark} strokeWidth={5} />
       <Ferns placements={FERN_PLACEMENTS} color={colors.foliage.base} />
       <Path d={BUD_PATH} fill={colors.foliage.base} />
-      <Path d={BUD_OPENING_PATH} fill={colors.petal.light} />
+      <Path d={BUD_OPENING_PATH} fill={colors.red.light} />
       <Poppy
         placement={{ x: -20, y: -25, scale: 0.71, rotation: -12 }}
-        ramp={colors.petal}
+        ramp={colors.red}
         colors={colors}
       />
     </>

@@ -17,7 +17,7 @@ export function RoseSticker({ colors }: StickerArtProps): ReactNode {
     <>
       <RoundStroke d={STEM_PATH} stroke={colors.foliage.dark} strokeWidth={6} />
       <Leaves placements={LEAF_PLACEMENTS} ramp={colors.foliage} />
-      <Rose placement={{ x: 18, y: -27, scale: 0.68, rotation: 18 }} ramp={colors.petal} />
+      <Rose placement={{ x: 18, y: -27, scale: 0.68, rotation: 18 }} ramp={colors.red} />
     </>
   );
 }

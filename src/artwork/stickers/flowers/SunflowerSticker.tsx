@@ -22,13 +22,13 @@ export function SunflowerSticker({ colors }: StickerArtProps): ReactNode {
     <>
       <Leaves placements={LEAF_PLACEMENTS} ramp={colors.foliage} />
       <G transform="translate(0 -6)">
-        <Path d={buildRadialPath(PETAL_PATH, 12, 15)} fill={colors.gold.dark} />
-        <Path d={buildRadialPath(PETAL_PATH, 12)} fill={colors.gold.base} />
-        <Path d={buildRadialPath(PETAL_HIGHLIGHT_PATH, 12)} fill={colors.gold.light} />
-        <Circle r={40} fill={mixColors(colors.black, colors.gold.deep, 0.4)} />
+        <Path d={buildRadialPath(PETAL_PATH, 12, 15)} fill={colors.yellow.dark} />
+        <Path d={buildRadialPath(PETAL_PATH, 12)} fill={colors.yellow.base} />
+        <Path d={buildRadialPath(PETAL_HIGHLIGHT_PATH, 12)} fill={colors.yellow.light} />
+        <Circle r={40} fill={mixColors(colors.black, colors.yellow.deep, 0.4)} />
         <Circle r={23} fill={colors.black} />
-        <Path d={buildRadialPath(outerSeedPath, 18)} fill={colors.gold.light} />
-        <Path d={buildRadialPath(innerSeedsPath, 8)} fill={colors.gold.dark} />
+        <Path d={buildRadialPath(outerSeedPath, 18)} fill={colors.yellow.light} />
+        <Path d={buildRadialPath(innerSeedsPath, 8)} fill={colors.yellow.dark} />
       </G>
     </>
   );

@@ -13,8 +13,8 @@ export function CatSticker({ colors }: StickerArtProps): ReactNode {
     <>
       <RoundStroke d={COLLAR_PATH} stroke={colors.petal.base} strokeWidth={13} />
       <CatHead placement={{ x: 0, y: -4, scale: 0.74 }} colors={colors} />
-      <Circle cy={81} r={14} fill={colors.gold.base} />
-      <RoundStroke d={BELL_SLOT_PATH} stroke={colors.gold.deep} strokeWidth={3} />
+      <Circle cy={81} r={14} fill={colors.amber.base} />
+      <RoundStroke d={BELL_SLOT_PATH} stroke={colors.amber.deep} strokeWidth={3} />
     </>
   );
 }

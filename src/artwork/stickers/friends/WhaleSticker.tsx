@@ -3,7 +3,6 @@ import { Circle, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
-import { getRedRamp } from "../../derivedRamps";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
@@ -37,7 +36,7 @@ export function WhaleSticker({ colors }: StickerArtProps): ReactNode {
         d={repeatPath(buildCirclePath(0, 0, 3.5), SPOT_PLACEMENTS)}
         fill={colors.foliage.pale}
       />
-      <Circle cx={-34} cy={32} r={8} fill={getRedRamp(colors).light} />
+      <Circle cx={-34} cy={32} r={8} fill={colors.red.light} />
       <Circle cx={-46} cy={18} r={6} fill={colors.black} />
       <Circle cx={-48} cy={16} r={2} fill={colors.white} />
       <RoundStroke d={SMILE_PATH} stroke={colors.black} strokeWidth={3} />

@@ -17,16 +17,16 @@ export function CupidsArrowSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
       <G transform="rotate(-36)">
-        <RoundStroke d={SHAFT_PATH} stroke={colors.gold.dark} strokeWidth={6} />
-        <Path d={ARROWHEAD_PATH} fill={colors.gold.base} />
-        <Path d={ARROWHEAD_SHADE_PATH} fill={colors.gold.dark} />
+        <RoundStroke d={SHAFT_PATH} stroke={colors.amber.dark} strokeWidth={6} />
+        <Path d={ARROWHEAD_PATH} fill={colors.amber.base} />
+        <Path d={ARROWHEAD_SHADE_PATH} fill={colors.amber.dark} />
       </G>
-      <StitchedHeart placement={{ x: 0, y: 6, scale: 0.72, rotation: 10 }} ramp={colors.petal} />
+      <StitchedHeart placement={{ x: 0, y: 6, scale: 0.72, rotation: 10 }} ramp={colors.red} />
       <G transform="rotate(-36)">
         <Path d={FLETCHING_PATH} fill={colors.foliage.base} />
         <RoundStroke d={FLETCHING_BARBS_PATH} stroke={colors.foliage.pale} strokeWidth={2.5} />
-        <RoundStroke d={ENTRY_PATH} stroke={colors.petal.deep} strokeWidth={5} />
-        <RoundStroke d={NEAR_SHAFT_PATH} stroke={colors.gold.base} strokeWidth={6} />
+        <RoundStroke d={ENTRY_PATH} stroke={colors.red.deep} strokeWidth={5} />
+        <RoundStroke d={NEAR_SHAFT_PATH} stroke={colors.amber.base} strokeWidth={6} />
       </G>
     </>
   );

@@ -34,13 +34,13 @@ export function HeartJarSticker({ colors }: StickerArtProps): ReactNode {
         stroke={colors.foliage.light}
         strokeWidth={4}
       />
-      <Path d={repeatPath(HEART_PATH, LARGE_HEART_PLACEMENTS)} fill={colors.petal.base} />
-      <Path d={repeatPath(HEART_PATH, MEDIUM_HEART_PLACEMENTS)} fill={colors.gold.base} />
-      <Path d={repeatPath(HEART_PATH, SMALL_HEART_PLACEMENTS)} fill={colors.petal.light} />
+      <Path d={repeatPath(HEART_PATH, LARGE_HEART_PLACEMENTS)} fill={colors.red.base} />
+      <Path d={repeatPath(HEART_PATH, MEDIUM_HEART_PLACEMENTS)} fill={colors.amber.base} />
+      <Path d={repeatPath(HEART_PATH, SMALL_HEART_PLACEMENTS)} fill={colors.red.light} />
       <RoundStroke d={GLASS_HIGHLIGHT_PATH} stroke={colors.white} strokeWidth={6} />
-      <Rect x={-52} y={-95} width={104} height={30} rx={8} fill={colors.gold.base} />
-      <RoundStroke d={LID_RIDGES_PATH} stroke={colors.gold.dark} strokeWidth={3} />
-      <RoundStroke d={TWINE_PATH} stroke={colors.petal.dark} strokeWidth={4.5} />
+      <Rect x={-52} y={-95} width={104} height={30} rx={8} fill={colors.amber.base} />
+      <RoundStroke d={LID_RIDGES_PATH} stroke={colors.amber.dark} strokeWidth={3} />
+      <RoundStroke d={TWINE_PATH} stroke={colors.red.dark} strokeWidth={4.5} />
     </>
   );
 }

@@ -16,21 +16,21 @@ export function HeartLockSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
       <G transform="translate(-22 0) rotate(-8)">
-        <RoundStroke d={SHACKLE_PATH} stroke={colors.gold.base} strokeWidth={15} />
-        <RoundStroke d={SHACKLE_HIGHLIGHT_PATH} stroke={colors.gold.pale} strokeWidth={4} />
-        <StitchedHeart placement={{ x: 0, y: 26, scale: 0.76 }} ramp={colors.petal} />
-        <Ellipse cy={36} rx={19} ry={23} fill={colors.gold.base} />
+        <RoundStroke d={SHACKLE_PATH} stroke={colors.amber.base} strokeWidth={15} />
+        <RoundStroke d={SHACKLE_HIGHLIGHT_PATH} stroke={colors.amber.pale} strokeWidth={4} />
+        <StitchedHeart placement={{ x: 0, y: 26, scale: 0.76 }} ramp={colors.red} />
+        <Ellipse cy={36} rx={19} ry={23} fill={colors.amber.base} />
         <Path d={KEYHOLE_PATH} fill={colors.black} />
       </G>
       <G transform="translate(72 36) rotate(16)">
         <RoundStroke
           d={HEART_PATH}
-          stroke={colors.gold.base}
+          stroke={colors.amber.base}
           strokeWidth={3.6}
           transform="translate(0 -30) scale(1.4)"
         />
-        <RoundStroke d={KEY_SHAFT_PATH} stroke={colors.gold.base} strokeWidth={7} />
-        <RoundStroke d={KEY_COLLAR_PATH} stroke={colors.gold.dark} strokeWidth={5} />
+        <RoundStroke d={KEY_SHAFT_PATH} stroke={colors.amber.base} strokeWidth={7} />
+        <RoundStroke d={KEY_COLLAR_PATH} stroke={colors.amber.dark} strokeWidth={5} />
       </G>
     </>
   );

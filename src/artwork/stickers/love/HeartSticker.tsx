@@ -5,5 +5,5 @@ import { StitchedHeart } from "../../motifs/ornaments/StitchedHeart";
 import { ORIGIN } from "../../paths/placement";
 
 export function HeartSticker({ colors }: StickerArtProps): ReactNode {
-  return <StitchedHeart placement={ORIGIN} ramp={colors.petal} />;
+  return <StitchedHeart placement={ORIGIN} ramp={colors.red} />;
 }

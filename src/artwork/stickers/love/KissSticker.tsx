@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { getRedRamp } from "../../derivedRamps";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { repeatPath } from "../../paths/repeatPath";
 import { HEART_PATH } from "../../paths/shapes";
@@ -23,7 +22,7 @@ const SMALL_HEART_PLACEMENTS = [
 ];
 
 export function KissSticker({ colors }: StickerArtProps): ReactNode {
-  const ramp = getRedRamp(colors);
+  const ramp = colors.red;
   return (
     <>
       <G transform="translate(0 14) rotate(-12)">
@@ -33,7 +32,7 @@ export function KissSticker({ colors }: StickerArtProps): ReactNode {
         <RoundStroke d={CREASES_PATH} stroke={ramp.dark} strokeWidth={2.5} />
         <Path d={GLOSS_PATH} fill={ramp.light} />
       </G>
-      <Path d={repeatPath(HEART_PATH, SMALL_HEART_PLACEMENTS)} fill={colors.gold.base} />
+      <Path d={repeatPath(HEART_PATH, SMALL_HEART_PLACEMENTS)} fill={colors.amber.base} />
     </>
   );
 }

@@ -15,7 +15,7 @@ export function LoveLetterSticker({ colors }: StickerArtProps): ReactNode {
   const sealLobePath = buildCirclePath(0, 12, 9);
   return (
     <G transform="rotate(-8)">
-      <Path d={OPEN_FLAP_PATH} fill={colors.petal.dark} />
+      <Path d={OPEN_FLAP_PATH} fill={colors.red.dark} />
       <Rect
         x={-60}
         y={-84}
@@ -23,20 +23,20 @@ export function LoveLetterSticker({ colors }: StickerArtProps): ReactNode {
         height={140}
         rx={6}
         fill={colors.white}
-        stroke={colors.gold.light}
+        stroke={colors.amber.light}
         strokeWidth={3}
       />
-      <Path d={HEART_PATH} fill={colors.petal.base} transform="translate(0 -50) scale(2.3)" />
-      <RoundStroke d={TEXT_LINES_PATH} stroke={colors.gold.dark} strokeWidth={4} />
-      <Path d={SIDE_FLAPS_PATH} fill={colors.petal.base} />
-      <Path d={BOTTOM_FLAP_PATH} fill={colors.petal.light} />
+      <Path d={HEART_PATH} fill={colors.red.base} transform="translate(0 -50) scale(2.3)" />
+      <RoundStroke d={TEXT_LINES_PATH} stroke={colors.amber.dark} strokeWidth={4} />
+      <Path d={SIDE_FLAPS_PATH} fill={colors.red.base} />
+      <Path d={BOTTOM_FLAP_PATH} fill={colors.red.light} />
       <Path
         d={buildRadialPath(sealLobePath, 9)}
-        fill={colors.gold.base}
+        fill={colors.amber.base}
         transform="translate(0 40)"
       />
-      <Circle cy={40} r={14} fill={colors.gold.dark} />
-      <Path d={HEART_PATH} fill={colors.gold.pale} transform="translate(0 41) scale(0.9)" />
+      <Circle cy={40} r={14} fill={colors.amber.dark} />
+      <Path d={HEART_PATH} fill={colors.amber.pale} transform="translate(0 41) scale(0.9)" />
     </G>
   );
 }

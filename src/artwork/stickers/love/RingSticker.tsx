@@ -27,19 +27,19 @@ const GLINT_PLACEMENTS = [
 export function RingSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
-      <Circle cy={36} r={52} fill="none" stroke={colors.gold.base} strokeWidth={16} />
-      <Circle cy={36} r={46} fill="none" stroke={colors.gold.dark} strokeWidth={5} />
-      <RoundStroke d={BAND_HIGHLIGHT_PATH} stroke={colors.gold.pale} strokeWidth={4} />
+      <Circle cy={36} r={52} fill="none" stroke={colors.amber.base} strokeWidth={16} />
+      <Circle cy={36} r={46} fill="none" stroke={colors.amber.dark} strokeWidth={5} />
+      <RoundStroke d={BAND_HIGHLIGHT_PATH} stroke={colors.amber.pale} strokeWidth={4} />
       <Path d={GEM_PATH} fill={colors.foliage.light} />
       <Path d={GEM_LIT_FACETS_PATH} fill={colors.foliage.pale} />
       <Path d={GEM_SHADED_FACETS_PATH} fill={colors.foliage.base} />
       <RoundStroke d={GEM_EDGES_PATH} stroke={colors.white} strokeWidth={2} />
-      <Path d={SETTING_PATH} fill={colors.gold.base} />
+      <Path d={SETTING_PATH} fill={colors.amber.base} />
       <Path
         d={repeatPath(buildCirclePath(0, 0, 3), SETTING_BEAD_PLACEMENTS)}
-        fill={colors.gold.pale}
+        fill={colors.amber.pale}
       />
-      <Path d={repeatPath(SPARKLE_PATH, GLINT_PLACEMENTS)} fill={colors.gold.base} />
+      <Path d={repeatPath(SPARKLE_PATH, GLINT_PLACEMENTS)} fill={colors.amber.base} />
     </>
   );
 }

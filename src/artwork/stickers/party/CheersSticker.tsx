@@ -30,7 +30,7 @@ export function CheersSticker({ colors }: StickerArtProps): ReactNode {
         ribbonRamp={colors.foliage}
         colors={colors}
       />
-      <Glints placements={GLINT_PLACEMENTS} color={colors.gold.base} />
+      <Glints placements={GLINT_PLACEMENTS} color={colors.amber.base} />
       <Path
         d={repeatPath(buildCirclePath(0, 0, 5.5), BUBBLE_PLACEMENTS)}
         fill={colors.petal.light}

@@ -39,10 +39,10 @@ const GLINT_PLACEMENTS = [
 export function CrownSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <G transform="translate(4 0) rotate(-8)">
-      <Path d={BACK_POINTS_PATH} fill={colors.gold.deep} />
-      <Path d={BODY_PATH} fill={colors.gold.base} />
-      <Path d={BODY_HIGHLIGHT_PATH} fill={colors.gold.light} />
-      <Path d={BAND_PATH} fill={colors.gold.dark} />
+      <Path d={BACK_POINTS_PATH} fill={colors.amber.deep} />
+      <Path d={BODY_PATH} fill={colors.amber.base} />
+      <Path d={BODY_HIGHLIGHT_PATH} fill={colors.amber.light} />
+      <Path d={BAND_PATH} fill={colors.amber.dark} />
       <Path d={repeatPath(buildCirclePath(0, 0, 4.6), PEARL_PLACEMENTS)} fill={colors.white} />
       <Path d={repeatPath(buildCirclePath(0, 0, 11), FINIAL_PLACEMENTS)} fill={colors.petal.base} />
       <Path d={GEM_PATH} fill={colors.petal.base} />

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { getRedRamp } from "../../derivedRamps";
 import { Cloud } from "../../motifs/sky/Cloud";
 import { Raindrops } from "../../motifs/sky/Raindrops";
 import { SleepingFace } from "../../motifs/sky/SleepingFace";
@@ -31,10 +30,10 @@ export function CloudSticker({ colors }: StickerArtProps): ReactNode {
       <SleepingFace
         placement={{ x: 0, y: -20, scale: 0.8 }}
         lineColor={colors.black}
-        cheekColor={getRedRamp(colors).light}
+        cheekColor={colors.red.light}
       />
       <Raindrops placements={RAINDROP_PLACEMENTS} ramp={colors.foliage} />
-      <Path d={repeatPath(HEART_PATH, HEART_PLACEMENTS)} fill={colors.petal.base} />
+      <Path d={repeatPath(HEART_PATH, HEART_PLACEMENTS)} fill={colors.red.base} />
     </>
   );
 }

@@ -21,7 +21,7 @@ export function MoonSticker({ colors }: StickerArtProps): ReactNode {
         capRamp={colors.petal}
         colors={colors}
       />
-      <Path d={repeatPath(SPARKLE_PATH, STAR_PLACEMENTS)} fill={colors.gold.light} />
+      <Path d={repeatPath(SPARKLE_PATH, STAR_PLACEMENTS)} fill={colors.amber.light} />
     </>
   );
 }

@@ -26,10 +26,10 @@ export function ShootingStarSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
       <Path d={UPPER_TRAIL_PATH} fill={colors.petal.base} />
-      <Path d={MIDDLE_TRAIL_PATH} fill={colors.gold.light} />
+      <Path d={MIDDLE_TRAIL_PATH} fill={colors.amber.light} />
       <Path d={LOWER_TRAIL_PATH} fill={colors.foliage.base} />
-      <FacetedStars placements={STAR_PLACEMENTS} ramp={colors.gold} />
-      <Path d={repeatPath(SPARKLE_PATH, GLINT_PLACEMENTS)} fill={colors.gold.base} />
+      <FacetedStars placements={STAR_PLACEMENTS} ramp={colors.amber} />
+      <Path d={repeatPath(SPARKLE_PATH, GLINT_PLACEMENTS)} fill={colors.amber.base} />
       <Path d={repeatPath(buildCirclePath(0, 0, 4), DOT_PLACEMENTS)} fill={colors.petal.light} />
     </>
   );

@@ -26,9 +26,9 @@ const DOT_PLACEMENTS = [
 export function SparkleSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
-      <Path d={repeatPath(SPARKLE_PATH, SPARKLE_PLACEMENTS)} fill={colors.gold.base} />
-      <Path d={repeatPath(LIT_FACETS_PATH, SPARKLE_PLACEMENTS)} fill={colors.gold.light} />
-      <Path d={repeatPath(SHADED_FACETS_PATH, SPARKLE_PLACEMENTS)} fill={colors.gold.dark} />
+      <Path d={repeatPath(SPARKLE_PATH, SPARKLE_PLACEMENTS)} fill={colors.amber.base} />
+      <Path d={repeatPath(LIT_FACETS_PATH, SPARKLE_PLACEMENTS)} fill={colors.amber.light} />
+      <Path d={repeatPath(SHADED_FACETS_PATH, SPARKLE_PLACEMENTS)} fill={colors.amber.dark} />
       <Path d={repeatPath(SPARKLE_PATH, SMALL_SPARKLE_PLACEMENTS)} fill={colors.petal.light} />
       <Path d={repeatPath(buildCirclePath(0, 0, 4.5), DOT_PLACEMENTS)} fill={colors.petal.base} />
     </>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { G } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { createLightRamp, getRedRamp } from "../../derivedRamps";
+import { createLightRamp } from "../../derivedRamps";
 import { BirthdayCandles } from "../../motifs/table/BirthdayCandles";
 import { CakeStand } from "../../motifs/table/CakeStand";
 import { CakeTier } from "../../motifs/table/CakeTier";
@@ -20,8 +20,8 @@ export function CakeSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <G transform="translate(0 92) scale(0.355)">
       <CakeStand ramp={colors.foliage} />
-      <CakeTier rim={RIM} height={166} ramp={getRedRamp(colors)} colors={colors}>
-        <DripIcing rim={RIM} maxLength={84} ramp={createLightRamp(colors.gold)} />
+      <CakeTier rim={RIM} height={166} ramp={colors.red} colors={colors}>
+        <DripIcing rim={RIM} maxLength={84} ramp={createLightRamp(colors.amber)} />
       </CakeTier>
       <BirthdayCandles placements={CANDLE_PLACEMENTS} ramp={colors.foliage} colors={colors} />
     </G>

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { getRedRamp } from "../../derivedRamps";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath } from "../../paths/shapes";
@@ -27,16 +26,19 @@ const PEARL_PLACEMENTS = [
 ];
 
 export function CupcakeSticker({ colors }: StickerArtProps): ReactNode {
-  const ramp = getRedRamp(colors);
+  const ramp = colors.red;
   return (
     <>
       <Path d={LINER_PATH} fill={colors.foliage.base} />
       <RoundStroke d={LINER_PLEATS_PATH} stroke={colors.foliage.light} strokeWidth={5} />
-      <Path d={SPONGE_PATH} fill={colors.gold.base} />
+      <Path d={SPONGE_PATH} fill={colors.amber.base} />
       <Path d={FROSTING_PATH} fill={ramp.light} />
       <Path d={FROSTING_FOLDS_PATH} fill={ramp.base} />
       <RoundStroke d={SPRINKLES_PATH} stroke={colors.white} strokeWidth={4} />
-      <Path d={repeatPath(buildCirclePath(0, 0, 3.2), PEARL_PLACEMENTS)} fill={colors.gold.light} />
+      <Path
+        d={repeatPath(buildCirclePath(0, 0, 3.2), PEARL_PLACEMENTS)}
+        fill={colors.amber.light}
+      />
       <RoundStroke d={CHERRY_STEM_PATH} stroke={colors.foliage.dark} strokeWidth={3} />
       <Circle cx={1} cy={-71} r={15} fill={ramp.dark} />
       <Circle cx={-4} cy={-76} r={4} fill={ramp.pale} />

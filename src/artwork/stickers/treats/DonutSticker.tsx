@@ -33,10 +33,10 @@ const WARM_SPRINKLE_PLACEMENTS = [
 export function DonutSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
-      <Circle r={59} fill="none" stroke={colors.gold.dark} strokeWidth={68} />
-      <Circle cx={-2} cy={-3} r={58} fill="none" stroke={colors.gold.base} strokeWidth={60} />
-      <Path d={ICING_PATH} fill={colors.petal.light} fillRule="evenodd" />
-      <RoundStroke d={ICING_HIGHLIGHT_PATH} stroke={colors.petal.pale} strokeWidth={7} />
+      <Circle r={59} fill="none" stroke={colors.amber.dark} strokeWidth={68} />
+      <Circle cx={-2} cy={-3} r={58} fill="none" stroke={colors.amber.base} strokeWidth={60} />
+      <Path d={ICING_PATH} fill={colors.red.light} fillRule="evenodd" />
+      <RoundStroke d={ICING_HIGHLIGHT_PATH} stroke={colors.red.pale} strokeWidth={7} />
       <RoundStroke
         d={repeatPath(SPRINKLE_PATH, WHITE_SPRINKLE_PLACEMENTS)}
         stroke={colors.white}
@@ -49,7 +49,7 @@ export function DonutSticker({ colors }: StickerArtProps): ReactNode {
       />
       <RoundStroke
         d={repeatPath(SPRINKLE_PATH, WARM_SPRINKLE_PLACEMENTS)}
-        stroke={colors.petal.deep}
+        stroke={colors.red.deep}
         strokeWidth={5.5}
       />
     </>

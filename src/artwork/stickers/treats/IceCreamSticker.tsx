@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { getRedRamp } from "../../derivedRamps";
 import { RoundStroke } from "../../motifs/RoundStroke";
 import { repeatPath } from "../../paths/repeatPath";
 import { buildCirclePath, SPARKLE_PATH } from "../../paths/shapes";
@@ -31,14 +30,14 @@ const GLINT_PLACEMENTS = [
 ];
 
 export function IceCreamSticker({ colors }: StickerArtProps): ReactNode {
-  const ramp = getRedRamp(colors);
+  const ramp = colors.red;
   return (
     <>
       <G transform="rotate(14)">
-        <Path d={CONE_PATH} fill={colors.gold.base} />
+        <Path d={CONE_PATH} fill={colors.amber.base} />
         <RoundStroke
           d={WAFFLE_PATH}
-          stroke={colors.gold.deep}
+          stroke={colors.amber.deep}
           strokeWidth={2.5}
           strokeOpacity={0.6}
         />
@@ -53,7 +52,7 @@ export function IceCreamSticker({ colors }: StickerArtProps): ReactNode {
           fill={colors.foliage.deep}
         />
       </G>
-      <Path d={repeatPath(SPARKLE_PATH, GLINT_PLACEMENTS)} fill={colors.gold.base} />
+      <Path d={repeatPath(SPARKLE_PATH, GLINT_PLACEMENTS)} fill={colors.amber.base} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { StickerArtProps } from "../../../types/artwork";
-import { createLightRamp, getRedRamp } from "../../derivedRamps";
+import { createLightRamp } from "../../derivedRamps";
 import { Blossoms } from "../../motifs/botanical/Blossoms";
 import { Strawberries } from "../../motifs/table/Strawberries";
 
@@ -14,7 +14,7 @@ export function StrawberrySticker({ colors }: StickerArtProps): ReactNode {
       <Strawberries placements={BERRY_PLACEMENTS} colors={colors} />
       <Blossoms
         placements={BLOSSOM_PLACEMENTS}
-        ramp={createLightRamp(getRedRamp(colors))}
+        ramp={createLightRamp(colors.red)}
         colors={colors}
       />
     </>

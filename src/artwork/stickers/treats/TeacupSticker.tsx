@@ -28,7 +28,7 @@ export function TeacupSticker({ colors }: StickerArtProps): ReactNode {
         stroke={colors.foliage.light}
         strokeWidth={6}
       />
-      <Path d={HEART_PATH} fill={colors.gold.base} transform="translate(-5 -66) scale(2.1)" />
+      <Path d={HEART_PATH} fill={colors.red.base} transform="translate(-5 -66) scale(2.1)" />
     </>
   );
 }
