@@ -6,15 +6,13 @@ import { typeStyles } from "../../src/data/typeStyles";
 import { createCard } from "../../src/services/cards/createCard";
 import { buildScene } from "../../src/services/layout/buildScene";
 import type { Card } from "../../src/types/card";
-import type { DeviceLocale, Scene } from "../../src/types/scene";
+import type { Scene } from "../../src/types/scene";
 import { SAMPLE_PHOTO } from "../samples/samplePhoto";
-import { LONGEST_MESSAGE, TYPICAL_FIELDS } from "../samples/sampleText";
+import { LONGEST_MESSAGE, SAMPLE_LOCALE, TYPICAL_FIELDS } from "../samples/sampleText";
 
 export type SheetCell = { label: string; scene: Scene };
 
 type Variants = Record<string, Partial<Card>>;
-
-const LOCALE: DeviceLocale = { languageTag: "en-US", regionCode: "US", uses24HourClock: false };
 
 const VARIANTS_BY_PARAMETER: Record<string, Variants> = {
   photo: { no: {}, yes: { photoId: SAMPLE_PHOTO.id } },
@@ -47,7 +45,7 @@ export function buildSheetCells(query: URLSearchParams): SheetCell[] {
     card: createCard(getTemplate(id === "blank" ? null : id), {
       id,
       now: new Date(),
-      locale: LOCALE
+      locale: SAMPLE_LOCALE
     })
   }));
   for (const [parameter, variants] of Object.entries(VARIANTS_BY_PARAMETER)) {
@@ -64,6 +62,11 @@ export function buildSheetCells(query: URLSearchParams): SheetCell[] {
   }
   return cells.map(({ label, card }) => ({
     label,
-    scene: buildScene(card, card.sizeKey, LOCALE, card.photoId === null ? null : SAMPLE_PHOTO)
+    scene: buildScene(
+      card,
+      card.sizeKey,
+      SAMPLE_LOCALE,
+      card.photoId === null ? null : SAMPLE_PHOTO
+    )
   }));
 }

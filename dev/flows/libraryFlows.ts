@@ -45,7 +45,10 @@ export const libraryFlows: Record<string, Flow> = {
     await visitState("library-rename", "Rename card");
     await getInput(page, "Title").clear();
     await visitState("library-rename-empty", "Give the card a title.");
+    await getInput(page, "Title").fill("Maya’s birthday");
     await pressButton(page, "Close");
+    await visitState("library-rename-discard", "Discard the new title?");
+    await pressButton(page, "Discard");
     await pressButton(page, "Menu");
     await visitState("library-menu", "Select cards");
     await pressButton(page, "Select cards");

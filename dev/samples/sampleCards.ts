@@ -54,6 +54,7 @@ export function createSampleCards(count: number, now: Date, locale: DeviceLocale
   return Array.from({ length: count }, (_, index) => {
     const fields = FEATURED_CARDS[index] ?? {
       designId: designs[index % designs.length]?.id ?? null,
+      title: `Sample ${index + 1}`,
       recipient: `Friend ${index + 1}`
     };
     const editedAt = new Date(now.getTime() - index * MILLISECONDS_PER_DAY);

@@ -1,4 +1,11 @@
 import type { Card } from "../../src/types/card";
+import type { DeviceLocale } from "../../src/types/scene";
+
+export const SAMPLE_LOCALE: DeviceLocale = {
+  languageTag: "en-US",
+  regionCode: "US",
+  uses24HourClock: false
+};
 
 /** A typical filled card: a 120-character message, both names and every event detail. */
 export const TYPICAL_FIELDS = {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import { useDeviceLocale } from "./useDeviceLocale";
 import { findExportWarnings, type ExportWarning } from "../services/export/findExportWarnings";
@@ -35,32 +35,30 @@ export function useExportPreview({ card, photo }: CardWithPhoto): ExportPreview 
     paperKey: getDefaultPaperKey(locale.regionCode),
     isInsideBlank: false
   });
-  const [chosenIndex, setFileIndex] = useState(0);
+  const [fileIndex, setFileIndex] = useState(0);
 
-  const { request, plannedFiles, warnings } = useMemo(() => {
+  const { request, plannedFiles } = useMemo(() => {
     const options: ExportOptions =
       chosenOptions.format === "png" ? { ...chosenOptions, layoutKey: "cardOnly" } : chosenOptions;
-    const exportRequest = { card, photo, locale, options };
-    return {
-      request: exportRequest,
-      plannedFiles: planExport(card, options),
-      warnings: findExportWarnings(exportRequest)
-    };
+    return { request: { card, photo, locale, options }, plannedFiles: planExport(card, options) };
   }, [card, photo, locale, chosenOptions]);
 
-  const fileIndex = Math.min(chosenIndex, plannedFiles.length - 1);
+  // Warnings lay out every recipient's card, so the visible page updates before they do.
+  const deferredRequest = useDeferredValue(request);
+  const warnings = useMemo(() => findExportWarnings(deferredRequest), [deferredRequest]);
+
   const page = useMemo(
     () => buildExportPage(request, plannedFiles[fileIndex]?.recipients ?? []),
     [request, plannedFiles, fileIndex]
   );
 
-  return {
-    request,
-    updateOptions: (changes) => setChosenOptions((options) => ({ ...options, ...changes })),
-    warnings,
-    plannedFiles,
-    fileIndex,
-    setFileIndex,
-    page
-  };
+  function updateOptions(changes: Partial<ExportOptions>): void {
+    setChosenOptions((options) => ({ ...options, ...changes }));
+    // The format and the layout decide how many files there are.
+    if ("format" in changes || "layoutKey" in changes) {
+      setFileIndex(0);
+    }
+  }
+
+  return { request, updateOptions, warnings, plannedFiles, fileIndex, setFileIndex, page };
 }

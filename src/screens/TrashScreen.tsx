@@ -30,9 +30,10 @@ export function TrashScreen({ navigation }: RouteProps<"Trash">): ReactNode {
 
   const goBack = (): void => navigation.goBack();
   if (list.status !== "ready" || counts.status !== "ready") {
+    const reload = (): void => [list, counts].forEach((query) => query.reload());
     return (
       <PendingScreen
-        query={list.status === "ready" ? counts : list}
+        query={{ ...(list.status === "ready" ? counts : list), reload }}
         errorTitle="Couldn’t open Trash"
         onBack={goBack}
       />
@@ -89,5 +90,5 @@ export function TrashScreen({ navigation }: RouteProps<"Trash">): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { ...contentColumn, gap: spacing.md, paddingHorizontal: spacing.lg }
+  list: { ...contentColumn, paddingHorizontal: spacing.lg }
 });

@@ -31,6 +31,10 @@ function getStickerBox(page) {
   return getCard(page).locator("svg").boundingBox();
 }
 
+async function getCardCenter(page) {
+  return getRectCenter(await getCard(page).boundingBox());
+}
+
 async function addSticker(page) {
   await openTab(page, "Decor");
   await pressButton(page, "Add Balloon sticker");
@@ -51,7 +55,7 @@ test("one finger drags a sticker", async ({ page }) => {
 
 test("two fingers enlarge a sticker", async ({ page }) => {
   const startBox = await addSticker(page);
-  await moveFingers(page, getRectCenter(startBox), [
+  await moveFingers(page, await getCardCenter(page), [
     [-50, 0, -110, 0],
     [50, 0, 110, 0]
   ]);
@@ -60,7 +64,7 @@ test("two fingers enlarge a sticker", async ({ page }) => {
 
 test("two fingers rotate a sticker", async ({ page }) => {
   const startBox = await addSticker(page);
-  await moveFingers(page, getRectCenter(startBox), [
+  await moveFingers(page, await getCardCenter(page), [
     [-100, 0, -71, -71],
     [100, 0, 71, 71]
   ]);

@@ -17,7 +17,12 @@ export function BackupContents({ counts, lastBackupAt }: BackupContentsProps): R
       icon="archive-outline"
       title="Keep a copy"
       titleVariant="heading"
-      details={[describeContents(counts), history]}
+      details={[
+        counts.activeCount + counts.trashedCount > 0
+          ? describeContents(counts)
+          : "No cards to back up",
+        history
+      ]}
     />
   );
 }

@@ -16,7 +16,7 @@ export const SafeMarginGuide = memo(function SafeMarginGuide({
   const cardSize = getCardSize(sizeKey);
   const safeArea = getSafeArea(cardSize);
   return (
-    <View aria-label="Safe margin guide" style={styles.guide}>
+    <View role="img" aria-label="Safe margin guide" style={styles.guide}>
       <CardSvg cardSize={cardSize}>
         <Rect
           {...safeArea}

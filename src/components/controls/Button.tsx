@@ -47,7 +47,7 @@ export function Button({
       {...touchableProps}
     >
       {isBusy ? (
-        <ActivityIndicator color={colors[color]} />
+        <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
         icon && <Icon name={icon} size={20} color={color} />
       )}

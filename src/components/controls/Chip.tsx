@@ -20,7 +20,14 @@ export function Chip({ isSelected, icon, isIconOnly, ...touchableProps }: ChipPr
       : { "aria-checked": isSelected };
   return (
     <Touchable {...touchableProps} {...stateProps}>
-      <View style={[styles.chip, isIconOnly && styles.iconOnly, isSelected && selectedControl]}>
+      <View
+        style={[
+          styles.chip,
+          touchableProps.role === "tab" && styles.tab,
+          isIconOnly && styles.iconOnly,
+          isSelected && selectedControl
+        ]}
+      >
         {icon && <Icon name={icon} size={18} />}
         {!isIconOnly && (
           <ThemedText variant="label" isCompact>
@@ -47,6 +54,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inset,
     backgroundColor: colors.inset
   },
+  tab: { paddingHorizontal: spacing.lg },
   iconOnly: {
     width: CHIP_HEIGHT,
     alignSelf: "center",

@@ -27,7 +27,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
       <Screen>
         <ErrorState
           title="Something went wrong"
-          message="Sorry about that. Your saved cards are still here."
+          message="Your saved cards are still here."
           retryLabel="Back to your cards"
           onRetry={() => this.setState({ hasError: false })}
         />

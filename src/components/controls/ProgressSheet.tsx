@@ -15,14 +15,27 @@ type ProgressSheetProps = {
   onCancel?: () => void;
 };
 
-/** Only Cancel closes it, so a stray tap on the scrim cannot discard a long export. */
+/**
+ * Only Cancel closes it, so a stray tap on the scrim cannot discard a long export. Cancel is in the
+ * header because the second tap of a double tap on Export would land on a footer button.
+ */
 export function ProgressSheet({ title, progress, unit, onCancel }: ProgressSheetProps): ReactNode {
   const { completedCount = 0, totalCount = 0 } = progress ?? {};
   const isDeterminate = totalCount > 1;
   return (
     <Sheet
       title={title}
-      footer={onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />}
+      headerAction={
+        onCancel && (
+          <Button
+            label="Cancel"
+            variant="secondary"
+            isCompact
+            style={styles.cancelButton}
+            onPress={onCancel}
+          />
+        )
+      }
     >
       <View style={styles.status}>
         <ActivityIndicator aria-label={title} color={colors.focus} />
@@ -42,6 +55,7 @@ export function ProgressSheet({ title, progress, unit, onCancel }: ProgressSheet
 }
 
 const styles = StyleSheet.create({
+  cancelButton: { marginRight: spacing.md },
   status: {
     flexDirection: "row",
     alignItems: "center",

@@ -14,6 +14,8 @@ type SheetProps = PropsWithChildren<{
   title: string;
   /** Omit it for work that cannot be dismissed. */
   onClose?: () => void;
+  /** Shown after the title. */
+  headerAction?: ReactNode;
   /** Stays above the scrolling content. */
   toolbar?: ReactNode;
   /** Stays below the scrolling content. */
@@ -31,6 +33,7 @@ type SheetProps = PropsWithChildren<{
 export function Sheet({
   title,
   onClose,
+  headerAction,
   toolbar,
   footer,
   list,
@@ -70,6 +73,7 @@ export function Sheet({
             >
               {title}
             </ThemedText>
+            {headerAction}
             {onClose && (
               <IconButton label="Close" icon="close" color="textSecondary" onPress={onClose} />
             )}

@@ -19,7 +19,13 @@ export function TopBar({ onBack, actions, children }: TopBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 56, flexDirection: "row", alignItems: "center", paddingHorizontal: spacing.sm },
+  bar: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md
+  },
   back: { marginLeft: -spacing.xs },
   content: { flex: 1, flexDirection: "row", alignItems: "center" }
 });

@@ -71,7 +71,7 @@ export function CardGrid({
         <EmptyState
           Illustration={NoResultsIllustration}
           title="No matches"
-          message="Try a name, a title or a few words from the message."
+          message="Try a name or a title, or a word or two that you wrote in the message."
         />
       }
       bottomClearance={FLOATING_BUTTON_CLEARANCE}
@@ -81,6 +81,6 @@ export function CardGrid({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.lg },
   search: { borderColor: colors.inset, backgroundColor: colors.inset }
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import { MAX_TEXT_LENGTHS } from "../../data/cardRules";
 import { Button } from "../controls/Button";
+import { ConfirmationSheet } from "../controls/ConfirmationSheet";
 import { LabeledSection } from "../controls/LabeledSection";
 import { LimitedInput } from "../controls/LimitedInput";
 import { Sheet } from "../controls/Sheet";
@@ -15,6 +16,7 @@ type RenameSheetProps = {
 
 export function RenameSheet({ currentTitle, onRename, onClose }: RenameSheetProps): ReactNode {
   const [text, setText] = useState(currentTitle);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const title = text.trim();
 
   function saveTitle(): void {
@@ -27,6 +29,20 @@ export function RenameSheet({ currentTitle, onRename, onClose }: RenameSheetProp
     onClose();
   }
 
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmationSheet
+        title="Discard the new title?"
+        message={`The card stays “${currentTitle}”.`}
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+
+  const hasNewTitle = title !== "" && title !== currentTitle;
   const hint = (
     <ThemedText variant="caption" color={title === "" ? "error" : "textSecondary"} isCompact>
       {title === "" ? "Give the card a title." : "It isn’t shown on the card."}
@@ -35,7 +51,7 @@ export function RenameSheet({ currentTitle, onRename, onClose }: RenameSheetProp
   return (
     <Sheet
       title="Rename card"
-      onClose={onClose}
+      onClose={hasNewTitle ? () => setIsConfirmingDiscard(true) : onClose}
       footer={<Button label="Save" disabled={title === ""} onPress={saveTitle} />}
     >
       <LabeledSection label="Title">

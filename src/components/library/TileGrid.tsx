@@ -45,19 +45,16 @@ export function TileGrid<Item>({
       onEndReached={onEndReached}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       columnWrapperStyle={styles.row}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: insets.bottom + spacing.lg + bottomClearance }
-      ]}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + bottomClearance }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  row: { alignItems: "flex-end", gap: spacing.lg }
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  row: { alignItems: "flex-end", gap: spacing.lg, paddingBottom: spacing.lg }
 });

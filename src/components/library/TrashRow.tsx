@@ -42,6 +42,7 @@ export function TrashRow({
 const styles = StyleSheet.create({
   row: {
     minHeight: 106,
+    marginTop: spacing.md,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

@@ -1,5 +1,6 @@
+import type { BackupAdapters } from "./backupContext";
 import { BYTES_PER_MEGABYTE, InvalidBackupError } from "./backupFormat";
-import type { Adapters, ArchiveEntry } from "../../types/adapters";
+import type { ArchiveEntry } from "../../types/adapters";
 import type { FilePath } from "../../types/files";
 import { sumNumbers } from "../geometry/numbers";
 
@@ -18,7 +19,7 @@ export async function extractWithinLimits(
   archivePath: FilePath,
   outputs: readonly EntryOutput[],
   { maxBytes, label }: SizeLimit,
-  { archiver, fileStore }: Adapters
+  { archiver, fileStore }: BackupAdapters
 ): Promise<void> {
   const sizes = outputs.map(({ entry }) => entry.uncompressedSize);
   if (sizes.some((size) => size > maxBytes)) {

@@ -1,5 +1,6 @@
 import { uniqBy } from "es-toolkit/array";
 
+import type { BackupAdapters } from "./backupContext";
 import {
   InvalidBackupError,
   MANIFEST_FILE_NAME,
@@ -11,7 +12,7 @@ import { extractWithinLimits, type EntryOutput } from "./extractWithinLimits";
 import { indexArchive } from "./indexArchive";
 import { parseManifest } from "./parseManifest";
 import { MAX_PHOTO_LONG_EDGE_PX } from "../../data/cardRules";
-import type { Adapters, ArchiveEntry } from "../../types/adapters";
+import type { ArchiveEntry } from "../../types/adapters";
 import type { Card } from "../../types/card";
 import type { Progress } from "../../types/export";
 import type { FilePath } from "../../types/files";
@@ -56,7 +57,7 @@ function planPhotoOutputs(
 
 async function stagePhoto(
   { id, cardTitle, outputPath }: PhotoOutput,
-  { imageEncoder, fileStore }: Adapters
+  { imageEncoder, fileStore }: BackupAdapters
 ): Promise<StagedPhoto> {
   const size = await imageEncoder.readImageSize(outputPath).catch((error: unknown) => {
     throw new InvalidBackupError(`The photo for “${cardTitle}” couldn’t be opened.`, error);
@@ -81,7 +82,7 @@ async function stagePhoto(
  */
 export async function stageBackup(
   archivePath: FilePath,
-  adapters: Adapters,
+  adapters: BackupAdapters,
   onProgress?: (progress: Progress) => void
 ): Promise<StagedBackup> {
   const { archiver, fileStore, createId } = adapters;

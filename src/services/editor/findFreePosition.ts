@@ -4,34 +4,40 @@ import { STICKER_BASE_SIZE } from "../../data/cardRules";
 import type { Point } from "../../types/geometry";
 import type { Scene } from "../../types/scene";
 import { sumNumbers } from "../geometry/numbers";
-import { createCenteredRect, getOverlapArea, getRectCenter, insetRect } from "../geometry/rects";
+import { createCenteredRect, getOverlapArea, insetRect } from "../geometry/rects";
+import { resolveDesignLayout } from "../layout/resolveLayout";
 import { getStickerBounds } from "../layout/stickerGeometry";
 
-const GRID_STEP_COUNT = 8;
-/** Covering text is worse than covering the photo or another sticker. */
-const TEXT_OVERLAP_WEIGHT = 4;
+const GRID_STEP_COUNT = 10;
+
+/** The cost per square card unit that a sticker covers. Text slots attract it: they hold no artwork. */
+const OVERLAP_WEIGHTS = { textLine: 200, sticker: 50, photo: 2, textSlot: -1 };
 
 /** Returns the normalized center, inside the safe area, where a new sticker covers the least. */
 export function findFreePosition(scene: Scene): Point {
-  const obstacles = [
-    ...scene.textBlocks.map((block) => ({ rect: block.bounds, weight: TEXT_OVERLAP_WEIGHT })),
-    ...scene.stickers.map((placement) => ({ rect: getStickerBounds(placement, scene), weight: 1 })),
-    ...(scene.photo ? [{ rect: scene.photo.slot.rect, weight: 1 }] : [])
+  const { textSlots, photoSlot } = resolveDesignLayout(
+    scene.designId,
+    scene.sizeKey,
+    scene.photo !== null
+  );
+  const textLines = scene.textBlocks.flatMap((block) => block.lines);
+  const regions = [
+    ...textLines.map(({ rect }) => ({ rect, weight: OVERLAP_WEIGHTS.textLine })),
+    ...textSlots.map(({ rect }) => ({ rect, weight: OVERLAP_WEIGHTS.textSlot })),
+    ...scene.stickers.map((placement) => ({
+      rect: getStickerBounds(placement, scene),
+      weight: OVERLAP_WEIGHTS.sticker
+    })),
+    ...(photoSlot ? [{ rect: photoSlot.rect, weight: OVERLAP_WEIGHTS.photo }] : [])
   ];
-  // Artwork is sparsest near the text, so the distance to the text breaks ties.
-  const preferredCenter = getRectCenter(scene.textBlocks.at(-1)?.bounds ?? scene.safeArea);
 
   function getCost(center: Point): number {
     const stickerRect = createCenteredRect(center, {
       width: STICKER_BASE_SIZE,
       height: STICKER_BASE_SIZE
     });
-    const overlapCost = sumNumbers(
-      obstacles.map(({ rect, weight }) => weight * getOverlapArea(rect, stickerRect))
-    );
-    return (
-      overlapCost +
-      Math.hypot(center.x - preferredCenter.x, center.y - preferredCenter.y) / scene.height
+    return sumNumbers(
+      regions.map(({ rect, weight }) => weight * getOverlapArea(rect, stickerRect))
     );
   }
 

@@ -51,7 +51,7 @@ export function describeOutput(options: ExportOptions): OutputDescription {
   const { format, sizeKey, layoutKey, paperKey } = options;
   if (format === "png") {
     const note = getOutputSize(sizeKey).isPaper
-      ? `${PRINT_DPI} dpi, sharp enough to print`
+      ? `Full paper size at ${PRINT_DPI} dpi`
       : "Sized for messages and email";
     return { dimensions: formatPixelSize(sizeKey), notes: [note] };
   }

@@ -93,14 +93,17 @@ function getStackHeight(texts: ScaledText[]): number {
   return sumNumbers(texts.map((text) => text.spaceAbove + text.lineCount * text.lineHeight));
 }
 
-/** Removes the last line of the text with the most lines until the stack fits `maxHeight`. */
+/** Removes lines from the message, then from the longest text, until the stack fits `maxHeight`. */
 function dropOverflowingLines(texts: ScaledText[], maxHeight: number): ScaledText[] {
   const remainingTexts = texts.map((text) => ({ ...text }));
   while (getStackHeight(remainingTexts) > maxHeight) {
     const longestText = remainingTexts.reduce((longest, text) =>
       text.lineCount >= longest.lineCount ? text : longest
     );
-    longestText.lineCount -= 1;
+    const message = remainingTexts.find(
+      ({ style, lineCount }) => style.field === "message" && lineCount > 1
+    );
+    (message ?? longestText).lineCount -= 1;
   }
   return remainingTexts;
 }

@@ -1,6 +1,6 @@
-import { LineBreaker } from "linebreak";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
+import { splitAtLineBreaks } from "./splitAtLineBreaks";
 import { detectWritingDirection } from "./writingDirection";
 import type { WritingDirection } from "../../types/scene";
 import { splitLines } from "../text/splitLines";
@@ -50,7 +50,7 @@ function segmentParagraph(
   }
 
   const segments: Segment[] = [];
-  for (const { substring } of new LineBreaker(text)) {
+  for (const substring of splitAtLineBreaks(text)) {
     const segment = createSegment(substring);
     if (segment.width <= maxSegmentWidth) {
       segments.push(segment);

@@ -2,6 +2,7 @@ import { isEqual } from "es-toolkit/predicate";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AddPhotoTile } from "./AddPhotoTile";
 import { ToolButton } from "./ToolButton";
 import { TransformButtons } from "./TransformButtons";
 import { DEFAULT_PHOTO_TRANSFORM } from "../../../data/cardRules";
@@ -9,10 +10,8 @@ import type { CardPhoto } from "../../../hooks/useCardPhoto";
 import type { CardEditor } from "../../../hooks/useEditSession";
 import { spacing } from "../../../theme/theme";
 import type { ScenePhoto } from "../../../types/scene";
-import { Button } from "../../controls/Button";
 import { ButtonRow } from "../../controls/ButtonRow";
 import { LabeledSection } from "../../controls/LabeledSection";
-import { SummaryRow } from "../../controls/SummaryRow";
 import { ThemedText } from "../../controls/ThemedText";
 
 type PhotoPanelProps = { editor: CardEditor; cardPhoto: CardPhoto; photo: ScenePhoto | null };
@@ -20,23 +19,7 @@ type PhotoPanelProps = { editor: CardEditor; cardPhoto: CardPhoto; photo: SceneP
 export function PhotoPanel({ editor, cardPhoto, photo }: PhotoPanelProps): ReactNode {
   const { isImporting, pickPhoto, removePhoto } = cardPhoto;
   if (photo === null) {
-    return (
-      <View style={styles.content}>
-        <SummaryRow
-          icon="image-outline"
-          title="Make it personal"
-          titleVariant="heading"
-          details={["The design makes room for your photo. The original is never changed."]}
-        />
-        <Button
-          label={isImporting ? "Adding your photo…" : "Add photo"}
-          icon="add"
-          variant="secondary"
-          isBusy={isImporting}
-          onPress={pickPhoto}
-        />
-      </View>
-    );
+    return <AddPhotoTile isImporting={isImporting} onPress={pickPhoto} />;
   }
   return (
     <View style={styles.content}>

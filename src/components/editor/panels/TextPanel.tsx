@@ -5,13 +5,15 @@ import { MAX_TEXT_LENGTHS, TEXT_FIELDS } from "../../../data/cardRules";
 import { FIELD_LABELS } from "../../../data/userMessages";
 import type { EditorFocusController } from "../../../hooks/useEditorFocus";
 import type { CardEditor } from "../../../hooks/useEditSession";
+import { useIsKeyboardVisible } from "../../../hooks/useIsKeyboardVisible";
 import { formatCount } from "../../../services/text/phrases";
-import { spacing } from "../../../theme/theme";
+import { colors, radii, spacing } from "../../../theme/theme";
 import type { TextField } from "../../../types/card";
 import type { EditorSheetName } from "../../../types/editor";
 import { Button } from "../../controls/Button";
 import { ChipGroup } from "../../controls/ChipGroup";
 import { LimitedInput } from "../../controls/LimitedInput";
+import { ThemedText } from "../../controls/ThemedText";
 
 const FIELD_OPTIONS = TEXT_FIELDS.map((field) => ({ value: field, label: FIELD_LABELS[field] }));
 
@@ -22,6 +24,11 @@ const PLACEHOLDERS: Record<TextField, string> = {
   sender: "Who is it from?"
 };
 
+const HINTS: Partial<Record<TextField, string>> = {
+  recipient: "It appears just as you write it, like “Maya” or “Dear Maya,”.",
+  sender: "Sign off your way, like “Sam” or “With love, Sam”."
+};
+
 type TextPanelProps = {
   editor: CardEditor;
   focus: EditorFocusController;
@@ -29,6 +36,7 @@ type TextPanelProps = {
 };
 
 export function TextPanel({ editor, focus, onOpenSheet }: TextPanelProps): ReactNode {
+  const isKeyboardVisible = useIsKeyboardVisible();
   const field = focus.textField;
   const nextField = TEXT_FIELDS[TEXT_FIELDS.indexOf(field) + 1];
   const isMultiline = field === "heading" || field === "message";
@@ -89,6 +97,11 @@ export function TextPanel({ editor, focus, onOpenSheet }: TextPanelProps): React
             />
           }
         />
+        {!isKeyboardVisible && field in HINTS && (
+          <ThemedText variant="caption" color="textSecondary" style={styles.hint}>
+            {HINTS[field]}
+          </ThemedText>
+        )}
       </View>
     </>
   );
@@ -96,5 +109,11 @@ export function TextPanel({ editor, focus, onOpenSheet }: TextPanelProps): React
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, marginBottom: -spacing.sm },
+  hint: {
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.background
+  },
   multilineInput: { height: 70 }
 });

@@ -22,7 +22,11 @@ export function ToolButton({
   const color = isDestructive ? "error" : "textPrimary";
   return (
     <Touchable aria-busy={isBusy} style={styles.button} {...touchableProps}>
-      {isBusy ? <ActivityIndicator color={colors.focus} /> : <Icon name={icon} color={color} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.focus} />
+      ) : (
+        <Icon name={icon} color={color} />
+      )}
       <ThemedText variant="caption" color={color} isCompact>
         {touchableProps.label}
       </ThemedText>

@@ -1,8 +1,8 @@
 // Captures every state of the app. DEVICE=small or DEVICE=tablet selects another screen size.
 import { test } from "@playwright/test";
 
-import { flowsByName } from "../../dev/flows";
-import { runFlow } from "../../dev/flows/flow";
+import { flowsByName } from "../dev/flows";
+import { runFlow } from "../dev/flows/flow";
 
 const DEVICES = {
   phone: {
