@@ -42,6 +42,7 @@ export async function createBrowserAdapters(): Promise<Adapters> {
     DateTimePicker: BrowserDateTimePicker,
     createId: () => crypto.randomUUID(),
     getDeviceLocale,
+    keepScreenAwake: () => () => undefined,
     playHaptic: () => undefined,
     hideSplashScreen: () => undefined
   };

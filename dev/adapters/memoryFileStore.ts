@@ -43,9 +43,7 @@ export function createMemoryFileStore({
     getFileSize: async (path) => files.get(path)?.length ?? null,
     getAvailableBytes: async () => Number.MAX_SAFE_INTEGER,
     listFileNames: async (directory) =>
-      listDescendants(directory)
-        .map((path) => path.slice(directory.length + 1))
-        .filter((name) => !name.includes("/")),
+      listDescendants(directory).map((path) => path.slice(directory.length + 1)),
     readBytes: async (path, range) =>
       getBytes(path).slice(range?.offset, range && range.offset + range.length),
     writeBytes: (path, bytes) => setFile(path, new Uint8Array(bytes)),

@@ -10,7 +10,7 @@ import type { Scene } from "../../src/types/scene";
 import { SAMPLE_PHOTO } from "../samples/samplePhoto";
 import { LONGEST_MESSAGE, SAMPLE_LOCALE, TYPICAL_FIELDS } from "../samples/sampleText";
 
-export type SheetCell = { label: string; scene: Scene };
+type SheetCell = { label: string; scene: Scene };
 
 type Variants = Record<string, Partial<Card>>;
 

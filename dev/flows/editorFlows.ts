@@ -22,7 +22,7 @@ export const editorFlows: Record<string, Flow> = {
     await visitState("editor-ideas", "Playful");
     await pressButton(page, "Close");
     await fillField(page, "Recipient", "Maya and every single one of her wonderful cousins");
-    await visitState("editor-text-limit", "Only 40 characters fit");
+    await visitState("editor-text-limit", "Limit is 40");
     await pressButton(page, "Undo");
     await pressButton(page, "Add more people");
     await getInput(page, "Names, one per line").fill("Noor\nAna, Leo and Mia\nGrandpa Joe");

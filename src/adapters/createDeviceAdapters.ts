@@ -13,6 +13,7 @@ import { documentPicker } from "./documentPicker";
 import { fileStore } from "./fileStore";
 import { imageEncoder } from "./imageEncoder";
 import { IosDateTimePicker } from "./IosDateTimePicker";
+import { keepScreenAwake } from "./keepScreenAwake";
 import { pdfRenderer } from "./pdfRenderer";
 import { photoPicker } from "./photoPicker";
 import { shareSheet } from "./shareSheet";
@@ -42,6 +43,7 @@ export function createDeviceAdapters(): Adapters {
     DateTimePicker: Platform.OS === "android" ? AndroidDateTimePicker : IosDateTimePicker,
     createId: randomUUID,
     getDeviceLocale,
+    keepScreenAwake,
     playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
     hideSplashScreen
   };

@@ -1,4 +1,5 @@
-import { File, FileMode, Paths } from "expo-file-system";
+import type { File } from "expo-file-system";
+import { FileMode, Paths } from "expo-file-system";
 
 import {
   copyUriToPath,
@@ -34,8 +35,8 @@ export const fileStore: FileStore = {
 
   async listFileNames(path) {
     const directory = resolveDirectory(path);
-    const entries = directory.exists ? directory.list() : [];
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+    // `list` would construct a native object for every file.
+    return directory.exists ? (directory.info().files ?? []) : [];
   },
 
   async readBytes(path, range) {

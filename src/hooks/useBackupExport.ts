@@ -14,7 +14,7 @@ import type { Progress } from "../types/export";
 type BackupExportState =
   { status: "creating"; progress: Progress | null } | { status: "ready"; backup: CreatedBackup };
 
-export type BackupExport = {
+type BackupExport = {
   state: BackupExportState | null;
   startBackup: () => void;
   closeBackup: () => void;

@@ -8,7 +8,7 @@ import type { AsyncValue } from "../types/controls";
 /** `searchText` is the text that produced `items`, which lags behind the search field. */
 type CardPage = { items: CardWithPhoto[]; searchText: string };
 
-export type CardList = AsyncValue<CardPage> & { loadMore: () => void };
+type CardList = AsyncValue<CardPage> & { loadMore: () => void };
 
 const FIRST_PAGE_SIZE = 24;
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { useHardwareBack } from "./useHardwareBack";
 
-export type CardSelection = {
+type CardSelection = {
   /** `null` outside selection mode. */
   selectedIds: string[] | null;
   startSelection: () => void;

@@ -5,12 +5,13 @@ import { useExclusiveTask } from "./useExclusiveTask";
 import { STORAGE_ERROR_MESSAGE } from "../data/userMessages";
 import { saveFilesToDirectory } from "../services/export/saveFilesToDirectory";
 import { formatCount } from "../services/text/phrases";
+import type { SaveResult } from "../types/adapters";
 import type { NoticeTone } from "../types/controls";
 import type { OutputFile } from "../types/files";
 
 type Feedback = { tone: NoticeTone; title: string };
 
-export type FileActions = {
+type FileActions = {
   saveCopy: (file: OutputFile) => void;
   saveAll: (files: OutputFile[]) => void;
   openFile: (file: OutputFile) => void;
@@ -21,8 +22,8 @@ export type FileActions = {
   isBusy: boolean;
 };
 
-/** Passes finished files to the system. `onHandOff` follows a save or share that may have succeeded. */
-export function useFileActions(onHandOff?: () => void): FileActions {
+/** Passes finished files to the system. `onResult` follows each save or share. */
+export function useFileActions(onResult?: (result: SaveResult) => void): FileActions {
   const { shareSheet, directoryPicker, pdfRenderer } = useAdapters();
   const [feedback, setFeedback] = useState<Feedback | null>(null);
   const showError = (title: string): void => setFeedback({ tone: "error", title });
@@ -35,9 +36,7 @@ export function useFileActions(onHandOff?: () => void): FileActions {
 
   async function saveCopy(file: OutputFile): Promise<void> {
     const result = await shareSheet.saveCopy(file);
-    if (result !== "cancelled") {
-      onHandOff?.();
-    }
+    onResult?.(result);
     if (result === "saved") {
       setFeedback({ tone: "success", title: "Copy saved" });
     }
@@ -60,9 +59,10 @@ export function useFileActions(onHandOff?: () => void): FileActions {
       ),
     shareFile: (file) =>
       runAction(() =>
-        shareSheet
-          .shareFile(file)
-          .then(onHandOff, () => showError("Couldn’t share the file. Try saving it instead."))
+        shareSheet.shareFile(file).then(
+          () => onResult?.("unknown"),
+          () => showError("Couldn’t share the file. Try saving it instead.")
+        )
       ),
     printFile: (file) =>
       runAction(() =>

@@ -12,6 +12,7 @@ import { useRequiredContext } from "./useRequiredContext";
 import { PendingScreen } from "../components/controls/PendingScreen";
 import type { CardRepository } from "../services/database/cardRepository";
 import { openLibrary } from "../services/library/openLibrary";
+import { discardStaleThumbnails } from "../services/thumbnails/thumbnailFiles";
 
 const RepositoryContext = createContext<CardRepository | null>(null);
 
@@ -26,10 +27,18 @@ export function RepositoryProvider({ children }: PropsWithChildren): ReactNode {
     }
   }, [adapters, library.status]);
 
-  if (library.status !== "ready") {
+  const repository = library.status === "ready" ? library.value : null;
+  // The Library's effect runs before this one, so its first rows do not wait for the cleanup.
+  useEffect(() => {
+    if (repository !== null) {
+      discardStaleThumbnails(repository, adapters).catch(() => undefined);
+    }
+  }, [repository, adapters]);
+
+  if (repository === null) {
     return <PendingScreen query={library} errorTitle="Couldn’t open your cards" />;
   }
-  return <RepositoryContext value={library.value}>{children}</RepositoryContext>;
+  return <RepositoryContext value={repository}>{children}</RepositoryContext>;
 }
 
 export function useRepository(): CardRepository {

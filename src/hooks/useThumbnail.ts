@@ -37,10 +37,14 @@ export function useThumbnail({ card, photo }: CardWithPhoto): Thumbnail {
         const liveScene = buildCardScene({ card, photo }, locale);
         setThumbnail({ liveScene });
         await enqueueThumbnail(async () => {
-          if (isActive) {
-            await captureThumbnail(liveScene, path, captureImage, adapters);
-            setThumbnail({ liveScene, uri: fileStore.getUri(path) });
+          if (!isActive) {
+            return;
           }
+          // An earlier task in the queue may have captured the same card.
+          if (!(await fileStore.getFileSize(path))) {
+            await captureThumbnail(liveScene, path, captureImage, adapters);
+          }
+          setThumbnail({ liveScene, uri: fileStore.getUri(path) });
         });
       }
 

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -43,77 +43,74 @@ export function useTransformGesture(
   // The draft outlives the gesture until the committed card arrives, so nothing jumps back.
   useEffect(() => draft.set(null), [draft, model]);
 
-  const gesture = useMemo(() => {
-    function handleStart({ numberOfPointers }: { numberOfPointers: number }): void {
-      "worklet";
-      if (activeCount.get() === 0 || target.get() === null) {
-        target.set(findGestureTarget(model, touchPoint.get(), numberOfPointers));
-        delta.set(IDENTITY_DELTA);
-        draft.set(null);
-      }
-      activeCount.set(activeCount.get() + 1);
+  function handleStart({ numberOfPointers }: { numberOfPointers: number }): void {
+    "worklet";
+    if (activeCount.get() === 0 || target.get() === null) {
+      target.set(findGestureTarget(model, touchPoint.get(), numberOfPointers));
+      delta.set(IDENTITY_DELTA);
+      draft.set(null);
     }
+    activeCount.set(activeCount.get() + 1);
+  }
 
-    function handleChange(change: Partial<TransformDelta>): void {
-      "worklet";
-      const currentTarget = target.get();
-      if (currentTarget === null) {
-        return;
-      }
-      delta.set({ ...delta.get(), ...change });
-      const nextDraft = applyDelta(currentTarget, delta.get(), model.cardSize);
-      if (currentTarget.kind === "photo" || nextDraft.kind === "photo") {
-        draft.set(nextDraft);
-        return;
-      }
-      const snapped = snapSticker(
-        currentTarget.placement,
-        nextDraft.transform,
-        scaleSize(model.cardSize, model.unitSize)
-      );
-      if (hasNewGuide(guides.get(), snapped.guides)) {
-        scheduleOnRN(playHaptic);
-      }
-      guides.set(snapped.guides);
-      draft.set({ ...nextDraft, transform: snapped.transform });
+  function handleChange(change: Partial<TransformDelta>): void {
+    "worklet";
+    const currentTarget = target.get();
+    if (currentTarget === null) {
+      return;
     }
-
-    function handleEnd(_event: unknown, isSuccessful: boolean): void {
-      "worklet";
-      activeCount.set(activeCount.get() - 1);
-      if (activeCount.get() > 0) {
-        return;
-      }
-      guides.set(NO_GUIDES);
-      const finalDraft = draft.get();
-      if (isSuccessful && finalDraft !== null) {
-        scheduleOnRN(onCommit, finalDraft);
-      } else {
-        draft.set(null);
-      }
+    delta.set({ ...delta.get(), ...change });
+    const nextDraft = applyDelta(currentTarget, delta.get(), model.cardSize);
+    if (currentTarget.kind === "photo" || nextDraft.kind === "photo") {
+      draft.set(nextDraft);
+      return;
     }
+    const snapped = snapSticker(
+      currentTarget.placement,
+      nextDraft.transform,
+      scaleSize(model.cardSize, model.unitSize)
+    );
+    if (hasNewGuide(guides.get(), snapped.guides)) {
+      scheduleOnRN(playHaptic);
+    }
+    guides.set(snapped.guides);
+    draft.set({ ...nextDraft, transform: snapped.transform });
+  }
 
-    const pan = Gesture.Pan()
-      .minDistance(4)
-      .averageTouches(true)
-      .onBegin((event) => touchPoint.set(convertToCardPoint(model, event)))
-      .onStart(handleStart)
-      .onUpdate(({ translationX, translationY }) =>
-        handleChange({
-          translation: { x: translationX / model.unitSize, y: translationY / model.unitSize }
-        })
-      )
-      .onEnd(handleEnd);
-    const pinch = Gesture.Pinch()
-      .onStart(handleStart)
-      .onUpdate(({ scale }) => handleChange({ scale }))
-      .onEnd(handleEnd);
-    const rotation = Gesture.Rotation()
-      .onStart(handleStart)
-      .onUpdate((event) => handleChange({ rotation: convertRadiansToDegrees(event.rotation) }))
-      .onEnd(handleEnd);
-    return Gesture.Simultaneous(pan, pinch, rotation);
-  }, [model, onCommit, playHaptic, touchPoint, activeCount, target, delta, draft, guides]);
+  function handleEnd(_event: unknown, isSuccessful: boolean): void {
+    "worklet";
+    activeCount.set(activeCount.get() - 1);
+    if (activeCount.get() > 0) {
+      return;
+    }
+    guides.set(NO_GUIDES);
+    const finalDraft = draft.get();
+    if (isSuccessful && finalDraft !== null) {
+      scheduleOnRN(onCommit, finalDraft);
+    } else {
+      draft.set(null);
+    }
+  }
 
-  return { gesture, draft, guides };
+  const pan = Gesture.Pan()
+    .minDistance(4)
+    .averageTouches(true)
+    .onBegin((event) => touchPoint.set(convertToCardPoint(model, event)))
+    .onStart(handleStart)
+    .onUpdate(({ translationX, translationY }) =>
+      handleChange({
+        translation: { x: translationX / model.unitSize, y: translationY / model.unitSize }
+      })
+    )
+    .onEnd(handleEnd);
+  const pinch = Gesture.Pinch()
+    .onStart(handleStart)
+    .onUpdate(({ scale }) => handleChange({ scale }))
+    .onEnd(handleEnd);
+  const rotation = Gesture.Rotation()
+    .onStart(handleStart)
+    .onUpdate((event) => handleChange({ rotation: convertRadiansToDegrees(event.rotation) }))
+    .onEnd(handleEnd);
+
+  return { gesture: Gesture.Simultaneous(pan, pinch, rotation), draft, guides };
 }

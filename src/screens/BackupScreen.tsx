@@ -17,15 +17,15 @@ import { Surface } from "../components/controls/Surface";
 import { TopBar } from "../components/controls/TopBar";
 import { useBackupExport } from "../hooks/useBackupExport";
 import { useBackupRestore } from "../hooks/useBackupRestore";
+import { useLastBackup } from "../hooks/useLastBackup";
 import { useLibraryCounts } from "../hooks/useLibraryCounts";
-import { useSetting } from "../hooks/useSetting";
 import { useToast } from "../hooks/useToast";
 import type { RouteProps } from "../types/navigation";
 
 export function BackupScreen({ navigation }: RouteProps<"Backup">): ReactNode {
   const toast = useToast();
   const counts = useLibraryCounts();
-  const lastBackupAt = useSetting("lastBackupAt", toast.showStorageError);
+  const lastBackup = useLastBackup(toast.showStorageError);
   const { state: exportState, startBackup, closeBackup } = useBackupExport(toast);
   const restore = useBackupRestore(toast);
 
@@ -44,7 +44,7 @@ export function BackupScreen({ navigation }: RouteProps<"Backup">): ReactNode {
       return (
         <BackupReadySheet
           backup={exportState.backup}
-          onHandOff={() => lastBackupAt.setValue(new Date().toISOString())}
+          onResult={lastBackup.recordBackup}
           onClose={closeBackup}
         />
       );
@@ -60,7 +60,7 @@ export function BackupScreen({ navigation }: RouteProps<"Backup">): ReactNode {
         <ScreenTitle title="Backup" subtitle="Paperwren keeps no copy in the cloud." />
         <Notice title="Make a backup before you uninstall Paperwren or clear its data." />
         <Surface>
-          <BackupContents counts={counts.value} lastBackupAt={lastBackupAt.value} />
+          <BackupContents counts={counts.value} lastBackupText={lastBackup.description} />
           <Button label="Export backup" disabled={!hasCards} onPress={startBackup} />
         </Surface>
         <Surface>

@@ -57,7 +57,7 @@ function LoadedPreview({
           />
         }
       >
-        <ThemedText role="heading" variant="heading" isCompact>
+        <ThemedText role="heading" variant="heading" isCompact numberOfLines={1}>
           Preview
         </ThemedText>
       </TopBar>

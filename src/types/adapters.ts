@@ -28,7 +28,7 @@ export type FileStore = {
   /** Resolves to `null` when the file does not exist. */
   getFileSize: (path: FilePath) => Promise<number | null>;
   getAvailableBytes: () => Promise<number>;
-  /** Lists the files directly inside `directory`; a missing directory has none. */
+  /** `directory` must have no subdirectories. A missing directory has no files. */
   listFileNames: (directory: FilePath) => Promise<string[]>;
   readBytes: (path: FilePath, range?: ByteRange) => Promise<Uint8Array>;
   writeBytes: (path: FilePath, bytes: Uint8Array) => Promise<void>;
@@ -109,7 +109,11 @@ export type PdfRenderer = {
 };
 
 export type SettingKey =
-  "editorSafeMargin" | "previewSafeMargin" | "lastBackupAt" | "photoPickerCardId";
+  | "editorSafeMargin"
+  | "previewSafeMargin"
+  | "lastBackupAt"
+  | "lastBackupResult"
+  | "photoPickerCardId";
 
 export type SettingsStore = {
   getItem: (key: SettingKey) => Promise<string | null>;
@@ -142,5 +146,7 @@ export type Adapters = {
   createId: () => string;
   getDeviceLocale: () => DeviceLocale;
   playHaptic: () => void;
+  /** Returns a function that lets the screen lock again. */
+  keepScreenAwake: () => () => void;
   hideSplashScreen: () => void;
 };

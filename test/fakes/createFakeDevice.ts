@@ -91,6 +91,7 @@ export function createFakeDevice() {
     DateTimePicker: () => null,
     createId: randomUUID,
     getDeviceLocale: () => TEST_LOCALE,
+    keepScreenAwake: () => () => undefined,
     playHaptic: createRecorder("playHaptic"),
     hideSplashScreen: () => undefined
   };

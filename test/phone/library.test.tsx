@@ -110,3 +110,10 @@ it("shows the existing cards after a failed open is retried", async () => {
 
   expect(countTiles()).toBe(2);
 });
+
+it("deletes the thumbnail of a deleted card at launch", async () => {
+  const library = await createTestLibrary();
+  library.disk.files.set("cache/thumbnails/deleted-card.jpg", new Uint8Array(1));
+  await renderApp(library);
+  expect(library.disk.listPaths()).toEqual([]);
+});

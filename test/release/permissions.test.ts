@@ -56,8 +56,10 @@ it("declares no iOS usage description for the camera, microphone, calendar or co
     key.endsWith("UsageDescription")
   );
   // expo-dev-launcher adds the local network key and strips it from release builds.
+  // Without the "Add" key, iOS ends the app when the share sheet's Save Image is chosen.
   expect(usageKeys.sort()).toEqual([
     "NSLocalNetworkUsageDescription",
+    "NSPhotoLibraryAddUsageDescription",
     "NSPhotoLibraryUsageDescription"
   ]);
 });

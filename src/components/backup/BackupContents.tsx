@@ -1,17 +1,12 @@
 import type { ReactNode } from "react";
 
-import { useDayFormatter } from "../../hooks/useDayFormatter";
 import { describeContents } from "../../services/backup/describeContents";
 import type { LibraryCounts } from "../../services/database/cardRepository";
 import { SummaryRow } from "../controls/SummaryRow";
 
-type BackupContentsProps = { counts: LibraryCounts; lastBackupAt: string | null | undefined };
+type BackupContentsProps = { counts: LibraryCounts; lastBackupText: string };
 
-export function BackupContents({ counts, lastBackupAt }: BackupContentsProps): ReactNode {
-  const formatDay = useDayFormatter();
-  const history = lastBackupAt
-    ? `Last backup made ${formatDay(lastBackupAt)}`
-    : "No backup made yet";
+export function BackupContents({ counts, lastBackupText }: BackupContentsProps): ReactNode {
   return (
     <SummaryRow
       icon="archive-outline"
@@ -21,7 +16,7 @@ export function BackupContents({ counts, lastBackupAt }: BackupContentsProps): R
         counts.activeCount + counts.trashedCount > 0
           ? describeContents(counts)
           : "No cards to back up",
-        history
+        lastBackupText
       ]}
     />
   );

@@ -4,20 +4,25 @@ import { useFileActions } from "../../hooks/useFileActions";
 import type { CreatedBackup } from "../../services/backup/createBackup";
 import { describeContents } from "../../services/backup/describeContents";
 import { getFileName } from "../../services/files/storagePaths";
+import type { SaveResult } from "../../types/adapters";
 import { Button } from "../controls/Button";
 import { Notice } from "../controls/Notice";
 import { Sheet } from "../controls/Sheet";
 import { SummaryRow } from "../controls/SummaryRow";
 import { ThemedText } from "../controls/ThemedText";
 
-type BackupReadySheetProps = { backup: CreatedBackup; onHandOff: () => void; onClose: () => void };
+type BackupReadySheetProps = {
+  backup: CreatedBackup;
+  onResult: (result: SaveResult) => void;
+  onClose: () => void;
+};
 
 export function BackupReadySheet({
   backup: { file, counts, titlesWithMissingPhoto },
-  onHandOff,
+  onResult,
   onClose
 }: BackupReadySheetProps): ReactNode {
-  const actions = useFileActions(onHandOff);
+  const actions = useFileActions(onResult);
   const footer = (
     <>
       <Button

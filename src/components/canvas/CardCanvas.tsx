@@ -52,7 +52,7 @@ export function CardCanvas({
       <ArtworkLayer {...artworkProps} part="photoOverlay" />
       <FrameLayer frameId={frameId} sizeKey={sizeKey} palette={palette} />
       <TextLayer scene={scene} unitSize={unitSize} />
-      {editableStickers ?? <StickerLayer scene={scene} unitSize={unitSize} />}
+      {editableStickers ?? <StickerLayer scene={scene} />}
     </View>
   );
 }

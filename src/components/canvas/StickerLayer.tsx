@@ -1,21 +1,30 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { G } from "react-native-svg";
 
-import { getRectStyle } from "./getRectStyle";
-import { StickerImage } from "./StickerImage";
-import { getStickerRect } from "../../services/layout/stickerGeometry";
+import { CardSvg } from "./CardSvg";
+import { StickerDrawing } from "./StickerDrawing";
+import { formatTransform } from "../../artwork/paths/placement";
 import type { Scene } from "../../types/scene";
 
-export function StickerLayer({ scene, unitSize }: { scene: Scene; unitSize: number }): ReactNode {
-  return scene.stickers.map((placement) => (
-    <View
-      key={placement.id}
-      style={[
-        getRectStyle(getStickerRect(placement, scene), unitSize),
-        { transform: [{ rotate: `${placement.rotation}deg` }] }
-      ]}
-    >
-      <StickerImage stickerId={placement.stickerId} palette={scene.palette} />
-    </View>
-  ));
+/** All stickers share one `Svg`, because Android allocates a bitmap for each `Svg`. */
+export function StickerLayer({ scene }: { scene: Scene }): ReactNode {
+  return (
+    scene.stickers.length > 0 && (
+      <CardSvg cardSize={scene}>
+        {scene.stickers.map(({ id, stickerId, x, y, scale, rotation }) => (
+          <G
+            key={id}
+            transform={formatTransform({
+              x: x * scene.width,
+              y: y * scene.height,
+              scale,
+              rotation
+            })}
+          >
+            <StickerDrawing stickerId={stickerId} palette={scene.palette} />
+          </G>
+        ))}
+      </CardSvg>
+    )
+  );
 }

@@ -23,6 +23,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const showsClearButton = onClear !== undefined && inputProps.value !== "";
   return (
     <View style={[styles.container, inputProps.multiline && styles.growing]}>
       <TextInput
@@ -34,7 +35,8 @@ export function InputBox({
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
-          icon && styles.withIcons,
+          icon && styles.withIcon,
+          showsClearButton && styles.withClearButton,
           style,
           isFocused && styles.focused,
           hasError && styles.invalid
@@ -46,7 +48,7 @@ export function InputBox({
           <Icon name={icon} size={20} color="notice" />
         </View>
       )}
-      {onClear && inputProps.value !== "" && (
+      {showsClearButton && (
         <IconButton
           label={`Clear ${label.toLowerCase()}`}
           icon="close-circle"
@@ -75,7 +77,8 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize
   },
   multiline: { flexGrow: 1, textAlignVertical: "top" },
-  withIcons: { paddingHorizontal: sizes.touchTarget },
+  withIcon: { paddingLeft: sizes.touchTarget },
+  withClearButton: { paddingRight: sizes.touchTarget },
   icon: { position: "absolute", left: spacing.md + 1, pointerEvents: "none" },
   clearButton: { position: "absolute", right: 1 },
   focused: {

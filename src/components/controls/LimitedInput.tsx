@@ -25,13 +25,15 @@ export function LimitedInput({
   trailingAction,
   ...inputProps
 }: LimitedInputProps): ReactNode {
-  const [wasInputRefused, setWasInputRefused] = useState(false);
+  const [truncatedValue, setTruncatedValue] = useState<string | null>(null);
   const { value, multiline } = inputProps;
+  const wasInputRefused = value === truncatedValue;
 
   function handleChangeText(enteredText: string): void {
     const text = splitLines(enteredText).join(multiline ? "\n" : " ");
-    setWasInputRefused(text.length > maxLength);
-    onChangeText(limitTextInput(value, text, maxLength));
+    const limitedText = limitTextInput(value, text, maxLength);
+    setTruncatedValue(text.length > maxLength ? limitedText : null);
+    onChangeText(limitedText);
   }
 
   return (
@@ -45,7 +47,7 @@ export function LimitedInput({
           isCompact
           style={styles.counter}
         >
-          {wasInputRefused ? `Only ${maxLength} characters fit` : `${value.length} / ${maxLength}`}
+          {wasInputRefused ? `Limit is ${maxLength}` : `${value.length} / ${maxLength}`}
         </ThemedText>
         {trailingAction}
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "./Icon";
 import { ThemedText } from "./ThemedText";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { colors, radii, spacing } from "../../theme/theme";
+import { colors, contentColumn, radii, spacing } from "../../theme/theme";
 import type { NoticeTone } from "../../types/controls";
 
 const TONES = {
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     borderWidth: 1
   },
-  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  banner: { ...contentColumn, width: "94%", marginBottom: spacing.sm },
   texts: { flex: 1, paddingVertical: spacing.sm }
 });

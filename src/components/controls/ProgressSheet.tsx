@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 import { ThemedText } from "./ThemedText";
+import { useAdapters } from "../../hooks/useAdapters";
 import { colors, radii, spacing } from "../../theme/theme";
 import type { Progress } from "../../types/export";
 
@@ -20,6 +21,10 @@ type ProgressSheetProps = {
  * header because the second tap of a double tap on Export would land on a footer button.
  */
 export function ProgressSheet({ title, progress, unit, onCancel }: ProgressSheetProps): ReactNode {
+  // A locked screen would pause the work.
+  const { keepScreenAwake } = useAdapters();
+  useEffect(() => keepScreenAwake(), [keepScreenAwake]);
+
   const { completedCount = 0, totalCount = 0 } = progress ?? {};
   const isDeterminate = totalCount > 1;
   return (

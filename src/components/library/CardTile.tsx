@@ -41,7 +41,7 @@ export function CardTile({
         onLongPress={isSelectable ? undefined : onLongPress}
       >
         <CardThumbnail card={card} photo={photo} width={width} />
-        <TileCaption title={card.title} subtitle={subtitle} />
+        <TileCaption title={card.title} subtitle={subtitle} hasMenuButton />
         {isSelectable && (
           <View style={[styles.checkbox, isSelected && styles.checked]}>
             {isSelected && <Icon name="checkmark" size={18} color="surface" />}

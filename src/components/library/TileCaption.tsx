@@ -4,15 +4,21 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme/theme";
 import { ThemedText } from "../controls/ThemedText";
 
-type TileCaptionProps = { title: string; subtitle: string };
+type TileCaptionProps = { title: string; subtitle: string; hasMenuButton?: boolean };
 
-export function TileCaption({ title, subtitle }: TileCaptionProps): ReactNode {
+export function TileCaption({ title, subtitle, hasMenuButton }: TileCaptionProps): ReactNode {
   return (
     <View style={styles.caption}>
       <ThemedText variant="bodyStrong" numberOfLines={1} isCompact>
         {title}
       </ThemedText>
-      <ThemedText variant="caption" color="textSecondary" numberOfLines={1} isCompact>
+      <ThemedText
+        variant="caption"
+        color="textSecondary"
+        style={hasMenuButton && styles.besideMenuButton}
+        numberOfLines={1}
+        isCompact
+      >
         {subtitle}
       </ThemedText>
     </View>
@@ -20,5 +26,6 @@ export function TileCaption({ title, subtitle }: TileCaptionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  besideMenuButton: { marginRight: spacing.xl },
   caption: { paddingTop: spacing.sm }
 });

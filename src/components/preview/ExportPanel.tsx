@@ -83,7 +83,12 @@ export function ExportPanel({
       </ScrollView>
       <View style={styles.buttons}>
         {isPdf && (
-          <Button label="Print" variant="secondary" onPress={onPrint} style={styles.printButton} />
+          <Button
+            label={plannedFiles.length === 1 ? "Print" : "Print this one"}
+            variant="secondary"
+            onPress={onPrint}
+            style={styles.printButton}
+          />
         )}
         <Button
           label={plannedFiles.length === 1 ? "Export" : `Export ${plannedFiles.length} files`}

@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { FORMAT_VERSION, InvalidBackupError, type BackupManifest } from "./backupFormat";
 import { manifestSchema } from "./manifestSchema";
 
-const versionedSchema = v.object({ formatVersion: v.number() });
+const versionedSchema = v.object({ formatVersion: v.nonOptional(v.unknown()) });
 
 function parseJson(bytes: Uint8Array): unknown {
   try {
@@ -29,7 +29,7 @@ export function parseManifest(bytes: Uint8Array): BackupManifest {
   if (!v.is(versionedSchema, json)) {
     throw new InvalidBackupError("It wasn’t made by Paperwren.");
   }
-  if (json.formatVersion > FORMAT_VERSION) {
+  if (Number(json.formatVersion) > FORMAT_VERSION) {
     throw new InvalidBackupError("It was made by a newer version of Paperwren.");
   }
   // An empty `message` marks the issues that have no wording of their own in the schema.

@@ -2,11 +2,11 @@ import pLimit from "p-limit";
 
 import type { Card } from "../../types/card";
 
-export const AUTOSAVE_DEBOUNCE_MS = 1000;
+const AUTOSAVE_DEBOUNCE_MS = 1000;
 
 export type SaveStatus = "saved" | "saving" | "failed";
 
-export type Autosaver = {
+type Autosaver = {
   scheduleSave: (card: Card) => void;
   /** Saves any unsaved change now. Resolves to whether the latest card is stored. */
   flush: () => Promise<boolean>;

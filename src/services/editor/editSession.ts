@@ -2,23 +2,23 @@ import { isEqual } from "es-toolkit/predicate";
 
 import type { Card } from "../../types/card";
 
-export const MAX_HISTORY_LENGTH = 50;
+const MAX_HISTORY_LENGTH = 50;
 /** A longer pause between keystrokes starts a new undo step. */
 export const TYPING_BURST_TIMEOUT_MS = 1500;
 
 /** A pure function from the current card to the edited card. */
 export type CardEdit = (card: Card) => Card;
 
-export type Keystroke = { field: keyof Card; timestampMs: number };
+type Keystroke = { field: keyof Card; timestampMs: number };
 
-export type EditSession = {
+type EditSession = {
   card: Card;
   undoStack: Card[];
   redoStack: Card[];
   lastKeystroke?: Keystroke;
 };
 
-export type EditAction =
+type EditAction =
   { type: "edit"; edit: CardEdit; keystroke?: Keystroke } | { type: "undo" } | { type: "redo" };
 
 export function createEditSession(card: Card): EditSession {

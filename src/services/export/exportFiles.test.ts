@@ -1,3 +1,4 @@
+import { TimeoutError } from "p-timeout";
 import { expect, it, vi } from "vitest";
 
 import { exportFiles } from "./exportFiles";
@@ -80,4 +81,10 @@ it("rejects a truncated PDF", async () => {
   adapters.pdfRenderer.renderPdf = (_page, path) =>
     adapters.fileStore.writeBytes(path, Buffer.from("%PDF-1.4"));
   await expect(runExport(createExportRequest({}, { format: "pdf" }))).rejects.toThrow("end marker");
+});
+
+it("captures again after a timeout", async () => {
+  const { captureImage, runExport } = createExporter();
+  captureImage.mockRejectedValueOnce(new TimeoutError());
+  expect(await runExport(createExportRequest())).toHaveLength(1);
 });

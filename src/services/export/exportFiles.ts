@@ -1,3 +1,6 @@
+import { retry } from "es-toolkit/function";
+import { TimeoutError } from "p-timeout";
+
 import { buildExportPage, type ExportRequest, type PlannedFile } from "./planExport";
 import { setPngDensity } from "./setPngDensity";
 import { getOutputSize } from "../../data/outputSizes";
@@ -23,6 +26,15 @@ type ExportContext = {
 
 export const PRINT_DPI = 300;
 const MIN_PDF_CAPTURE_WIDTH_PX = 2480;
+
+/** Over 300 dpi for a quarter sheet. Four full-size captures could exceed Android's data URL limit. */
+const QUARTER_SHEET_CAPTURE_WIDTH_PX = 1500;
+
+function getPdfCaptureWidth(scene: Scene, page: PrintPage<Scene>): number {
+  return page.placements.length > 2
+    ? QUARTER_SHEET_CAPTURE_WIDTH_PX
+    : Math.max(MIN_PDF_CAPTURE_WIDTH_PX, getOutputSize(scene.sizeKey).pixels.width);
+}
 
 async function writePng(
   page: PrintPage<Scene>,
@@ -51,10 +63,7 @@ async function writePdf(
   const captureDirectory = getTemporaryPath(adapters.createId());
   try {
     const capturedPage = await mapPageContent(page, async (scene) => {
-      const pixelWidth = Math.max(
-        MIN_PDF_CAPTURE_WIDTH_PX,
-        getOutputSize(scene.sizeKey).pixels.width
-      );
+      const pixelWidth = getPdfCaptureWidth(scene, page);
       const capturePath: FilePath = `${captureDirectory}/${adapters.createId()}.jpg`;
       await captureImage(
         { kind: "scene", scene },
@@ -90,7 +99,12 @@ export async function exportFiles(
     for (const plannedFile of plannedFiles) {
       context.onProgress?.({ completedCount: files.length, totalCount: plannedFiles.length });
       const path: FilePath = `${outputDirectory}/${plannedFile.fileName}`;
-      await writeFile(buildExportPage(request, plannedFile.recipients), path, context);
+      const page = buildExportPage(request, plannedFile.recipients);
+      // Rendering pauses in the background but timeouts do not, so a timeout gets a second attempt.
+      await retry(() => writeFile(page, path, context), {
+        retries: 1,
+        shouldRetry: (error) => error instanceof TimeoutError
+      });
       await verifyEndMarker(fileStore, path, request.options.format);
       if (context.signal?.aborted) {
         return null;

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { buildScene } from "./buildScene";
+import { buildScene, composeScene } from "./buildScene";
 import { resolveDesignLayout } from "./resolveLayout";
 import { LONGEST_MESSAGE } from "../../../dev/samples/sampleText";
 import {
@@ -11,6 +11,7 @@ import {
 } from "../../../test/support/arbitraries";
 import { createTestCard, createTestPlacement, TEST_LOCALE } from "../../../test/support/testCards";
 import { designs } from "../../data/designs";
+import { palettes } from "../../data/palettes";
 import { typeStyles } from "../../data/typeStyles";
 import { containsRect, getOverlapArea, getRectCenter } from "../geometry/rects";
 
@@ -166,6 +167,21 @@ describe("safe margin", () => {
       width: 900,
       height: 1150
     });
+  });
+
+  it("warns when a layout puts text outside it", () => {
+    const layout = {
+      ...blankLayout,
+      textSlots: [{ fields: ["sender"], rect: { x: 0, y: 0, width: 1000, height: 80 } }]
+    };
+    const scene = composeScene(createTestCard({ sender: "Sam" }), {
+      sizeKey: "square",
+      locale: TEST_LOCALE,
+      photo: null,
+      layout,
+      palette: palettes[0]
+    });
+    expect(scene.warnings).toEqual([{ kind: "textOutsideMargin", field: "sender" }]);
   });
 
   it("accepts a sticker that touches it", () => {

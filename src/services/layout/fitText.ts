@@ -5,7 +5,7 @@ import { countLines, wrapParagraphs, type WrappedLine } from "./wrapText";
 import type { Size } from "../../types/geometry";
 import { sumNumbers } from "../geometry/numbers";
 
-export const MIN_FONT_SCALE = 0.7;
+const MIN_FONT_SCALE = 0.7;
 const FONT_SCALES = [1, 0.95, 0.9, 0.85, 0.8, 0.75, MIN_FONT_SCALE];
 /** Leaves room for the difference between the metrics table and the platform's shaping. */
 const WRAP_WIDTH_RATIO = 0.98;

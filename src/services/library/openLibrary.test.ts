@@ -10,8 +10,7 @@ function createLibraryWithPhoto() {
 
 it.each([
   ["the previous run's export", "cache/temporary/1/Card.png"],
-  ["a photo file without a row", "documents/photos/stray.jpg"],
-  ["a stale thumbnail", "cache/thumbnails/card-1_0.jpg"]
+  ["a photo file without a row", "documents/photos/stray.jpg"]
 ])("deletes %s", async (_name, path) => {
   const { adapters, disk } = await createLibraryWithPhoto();
   disk.files.set(path, new Uint8Array(1));

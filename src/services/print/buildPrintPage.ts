@@ -25,7 +25,7 @@ type Grid = {
 };
 
 /** Home printers cannot print this close to an edge. */
-export const PRINTER_MARGIN = 6.35 * POINTS_PER_MILLIMETER;
+const PRINTER_MARGIN = 6.35 * POINTS_PER_MILLIMETER;
 const MARK_LENGTH = 9;
 const MARK_GAP = 1.5;
 

@@ -18,7 +18,7 @@ export function getPixel({ data, width }, x, y) {
 }
 
 /** Returns the bounding box of the pixels that differ between two images of one size, or `null`. */
-export function findChangedArea(first, second) {
+function findChangedArea(first, second) {
   let [left, top, right, bottom] = [Infinity, Infinity, -1, -1];
   for (let offset = 0; offset < first.data.length; offset += 1) {
     if (Math.abs(first.data[offset] - second.data[offset]) > CHANNEL_TOLERANCE) {

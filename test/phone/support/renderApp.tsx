@@ -59,7 +59,7 @@ export async function typeText(label, text) {
   await settleApp();
 }
 
-export function getInput(label) {
+function getInput(label) {
   return screen.getAllByLabelText(label).find((element) => element.type === "TextInput");
 }
 

@@ -42,5 +42,5 @@ export function FramePicker({ frameId, palette, onChange }: FramePickerProps): R
 
 const styles = StyleSheet.create({
   tile: { gap: spacing.sm, marginTop: spacing.xs, padding: spacing.sm },
-  miniature: { ...shadows.control, width: 84, height: 105 }
+  miniature: { ...shadows.control, width: 80, height: 100 }
 });

@@ -25,8 +25,8 @@ const PLACEHOLDERS: Record<TextField, string> = {
 };
 
 const HINTS: Partial<Record<TextField, string>> = {
-  recipient: "It appears just as you write it, like “Maya” or “Dear Maya,”.",
-  sender: "Sign off your way, like “Sam” or “With love, Sam”."
+  recipient: "Write it your way: “Maya” or “Dear Maya,”",
+  sender: "Sign it your way: “Sam” or “Love, Sam”"
 };
 
 type TextPanelProps = {

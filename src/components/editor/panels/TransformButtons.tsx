@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { CardEditor } from "../../../hooks/useEditSession";
 import { applyDelta, commitDraft, IDENTITY_DELTA } from "../../../services/editor/manipulation";
 import { getCardSize } from "../../../services/layout/cardDimensions";
-import { colors, radii, spacing } from "../../../theme/theme";
+import { colors, radii, sizes, spacing } from "../../../theme/theme";
 import type { GestureTarget, TransformDelta } from "../../../types/editor";
 import type { IconName } from "../../controls/Icon";
 import { IconButton } from "../../controls/IconButton";
@@ -65,7 +65,13 @@ export function TransformButtons({
   return (
     <View style={styles.groups}>
       {stepGroups.map((steps, groupIndex) => (
-        <View key={groupIndex} style={[styles.group, { flexGrow: steps.length }]}>
+        <View
+          key={groupIndex}
+          style={[
+            styles.group,
+            { flexGrow: steps.length, flexBasis: steps.length * sizes.touchTarget }
+          ]}
+        >
           {steps.map((step) => (
             <IconButton
               key={step.label}
