@@ -2,4 +2,8 @@ import { defineConfig } from "@playwright/test";
 
 import baseConfig from "../playwright.config";
 
-export default defineConfig({ ...baseConfig, testDir: ".", testMatch: "captureScreenshots.ts" });
+export default defineConfig({
+  ...baseConfig,
+  testDir: ".",
+  testMatch: ["captureScreenshots.ts", "appBenchmark.ts"]
+});

@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md
   },
-  printButton: { flexGrow: 1 },
+  printButton: { flexGrow: 1, flexShrink: 1 },
   exportButton: { flexGrow: 4, flexShrink: 1 }
 });
