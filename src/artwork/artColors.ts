@@ -41,9 +41,9 @@ function buildYellowRamp(amber: ColorRamp): ColorRamp {
     colord({ h: hue, s: saturation, l: lightness }).toHex();
   return {
     pale: buildTone(50, 88),
-    light: buildTone(49, 74),
-    base: buildTone(47, 61),
-    dark: buildTone(42, 54),
+    light: buildTone(52, 74),
+    base: buildTone(49, 60),
+    dark: buildTone(44, 52),
     deep: buildTone(37, 43),
     faint: amber.faint
   };

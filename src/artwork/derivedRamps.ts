@@ -1,5 +1,11 @@
+import { colord } from "colord";
+
 import { mixColors } from "./artColors";
+import { clampNumber } from "../services/geometry/numbers";
 import type { ArtColors, ColorRamp } from "../types/artwork";
+
+const MIN_PASTEL_SATURATION = 34;
+const MAX_PASTEL_SATURATION = 62;
 
 /** Returns `ramp` one step lighter, for blush petals and young leaves. */
 export function createLightRamp(ramp: ColorRamp): ColorRamp {
@@ -10,6 +16,11 @@ export function createLightRamp(ramp: ColorRamp): ColorRamp {
     dark: mixColors(ramp.base, ramp.light, 0.55),
     deep: ramp.base
   };
+}
+
+/** Returns `ramp` one step darker, for leaves in shade. */
+export function createDarkRamp(ramp: ColorRamp): ColorRamp {
+  return { ...ramp, base: ramp.dark, dark: ramp.deep };
 }
 
 /** Returns a ramp for white petals, with warm shades that show against a light background. */
@@ -51,5 +62,40 @@ export function createCrustRamp({ amber, red, black }: ArtColors): ColorRamp {
     base: mixColors(amber.base, brown, 0.16),
     dark: mixColors(amber.base, brown, 0.55),
     deep: mixColors(brown, black, 0.18)
+  };
+}
+
+/** Returns clear tints of the hue of `ramp`. A dark color that is mixed with white looks gray. */
+export function createPastelRamp(ramp: ColorRamp): ColorRamp {
+  const { h: hue, s: saturation } = colord(ramp.base).toHsl();
+  const buildTone = (lightness: number): string =>
+    colord({
+      h: hue,
+      s: clampNumber(saturation, MIN_PASTEL_SATURATION, MAX_PASTEL_SATURATION),
+      l: lightness
+    }).toHex();
+  return {
+    ...ramp,
+    pale: buildTone(89),
+    light: buildTone(79),
+    base: buildTone(68),
+    dark: buildTone(57),
+    deep: buildTone(43)
+  };
+}
+
+/** Returns a rich color that gold stands out against. Light palettes take it from `ramp`. */
+export function getPanelColor({ isDark, background }: ArtColors, ramp: ColorRamp): string {
+  return isDark ? colord(background).lighten(0.1).saturate(0.1).toHex() : ramp.dark;
+}
+
+/** Returns a low-contrast `foliage`, for the rearmost leaves of a branch. */
+export function createDistantRamp({ foliage, black, isDark }: ArtColors): ColorRamp {
+  const light = isDark ? mixColors(foliage.deep, black, 0.25) : foliage.faint;
+  return {
+    ...foliage,
+    light,
+    base: mixColors(light, foliage.base, 0.3),
+    dark: mixColors(light, foliage.base, 0.44)
   };
 }

@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { getTableTop, PartyTable } from "./PartyTable";
 import type { ArtColors, BackdropProps } from "../../../types/artwork";
+import type { Size } from "../../../types/geometry";
 import { getContrastRamp } from "../../derivedRamps";
 import { Confetti } from "../../motifs/party/Confetti";
 import { Gift } from "../../motifs/party/Gift";
 import { PartyHat } from "../../motifs/party/PartyHat";
 import { RoundStroke } from "../../motifs/RoundStroke";
+import { GinghamTabletop } from "../../motifs/table/GinghamTabletop";
 import { TieredCake } from "../../motifs/table/TieredCake";
 import { getContentRects, getTextEdges } from "../../paths/layoutBounds";
 import {
@@ -25,11 +26,16 @@ type PartProps = { placement: Placement; colors: ArtColors };
 const SCENE_HEIGHT = 668;
 /** The distance from the table's far edge to the foot of the cake stand. */
 const CAKE_INSET = 56;
+const TABLE_DEPTH = 90;
 const CONFETTI_CLEARANCE = 24;
 const FAN_RADIUS = 432;
 const PLEAT_COUNT = 36;
 const SCALLOP_PATH = "M0 0L-36-400C-32-440 32-440 36-400Z";
 const PLEAT_PATH = "M0 0V-430C17-430 33-420 35-400Z";
+
+export function getTableTop(cardSize: Size): number {
+  return Math.ceil(cardSize.height) - TABLE_DEPTH;
+}
 
 /** A pleated paper fan of radius `FAN_RADIUS`, centered on the origin. */
 function PaperFan({ placement, colors }: PartProps): ReactNode {
@@ -107,7 +113,7 @@ export function LayerCakeBackdrop({ colors, layout }: BackdropProps): ReactNode 
     <>
       <Confetti placements={confetti} colors={colors} />
       <PaperFan placement={fan} colors={colors} />
-      <PartyTable colors={colors} layout={layout} />
+      <GinghamTabletop top={tableTop} depth={TABLE_DEPTH} ramp={colors.petal} colors={colors} />
       {!photoSlot && (
         <G transform={formatTransform({ x: width / 2, y: baseY, scale })}>
           <GiftPiles colors={colors} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { getTableTop } from "./PartyTable";
+import { getTableTop } from "./LayerCakeBackdrop";
 import type { PhotoOverlayProps } from "../../../types/artwork";
 import { getContrastRamp } from "../../derivedRamps";
 import { DottedPhotoBorder } from "../../motifs/ornaments/DottedPhotoBorder";

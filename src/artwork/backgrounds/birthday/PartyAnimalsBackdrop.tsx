@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 
-import { AnimalGroup, type ArrangedAnimal } from "./AnimalGroup";
+import { AnimalGroup, type ArrangedAnimal, getAnimalAreaHeight } from "./AnimalGroup";
 import type { BackdropProps } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
 import { Ferns } from "../../motifs/botanical/Ferns";
@@ -79,7 +79,7 @@ function Garlands({ colors, layout }: BackdropProps): ReactNode {
 
 export function PartyAnimalsBackdrop({ colors, layout }: BackdropProps): ReactNode {
   const { width, height, photoSlot } = layout;
-  const scale = (height - getTextEdges(layout).bottom) / HEDGE_HEIGHT;
+  const scale = getAnimalAreaHeight(layout) / HEDGE_HEIGHT;
   // Plants and confetti grow with the hedge but keep their x on the card, between the animals.
   const cancelHorizontalScale = (placement: Placement): Placement => ({
     ...placement,

@@ -20,7 +20,7 @@ import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
 import { repeatPath } from "../../paths/repeatPath";
 
 /** From the card's bottom edge to the text, at scale 1. */
-const STREET_HEIGHT = 474;
+const STREET_HEIGHT = 496;
 
 const CLOUDS: readonly Placement[] = [
   { x: 170, y: 110, scale: 1.4 },

@@ -1,6 +1,7 @@
 import { DecoToastBackdrop } from "./DecoToastBackdrop";
-import { GoldRimPhotoOverlay } from "./GoldRimPhotoOverlay";
+import { DecoToastPhotoOverlay } from "./DecoToastPhotoOverlay";
 import { LaurelBackdrop } from "./LaurelBackdrop";
+import { LaurelPhotoOverlay } from "./LaurelPhotoOverlay";
 import { MoonMobileBackdrop } from "./MoonMobileBackdrop";
 import { MoonMobilePhotoOverlay } from "./MoonMobilePhotoOverlay";
 import { NewHomeBackdrop } from "./NewHomeBackdrop";
@@ -8,8 +9,8 @@ import { NewHomePhotoOverlay } from "./NewHomePhotoOverlay";
 import type { BackgroundArt } from "../../../types/artwork";
 
 export const congratulationsBackgrounds: Record<string, BackgroundArt> = {
-  laurel: { Backdrop: LaurelBackdrop, PhotoOverlay: GoldRimPhotoOverlay },
+  laurel: { Backdrop: LaurelBackdrop, PhotoOverlay: LaurelPhotoOverlay },
   "new-home": { Backdrop: NewHomeBackdrop, PhotoOverlay: NewHomePhotoOverlay },
   "moon-mobile": { Backdrop: MoonMobileBackdrop, PhotoOverlay: MoonMobilePhotoOverlay },
-  "deco-toast": { Backdrop: DecoToastBackdrop, PhotoOverlay: GoldRimPhotoOverlay }
+  "deco-toast": { Backdrop: DecoToastBackdrop, PhotoOverlay: DecoToastPhotoOverlay }
 };

@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
 
-import { RainyGround } from "./RainyGround";
 import { getBirdsPlacement, ShelteredBirds } from "./ShelteredBirds";
 import { createCenteredRect } from "../../../services/geometry/rects";
 import type { BackdropProps } from "../../../types/artwork";
-import { mixColors } from "../../artColors";
+import { createPastelRamp } from "../../derivedRamps";
 import { RoundStroke } from "../../motifs/RoundStroke";
+import { LightGlows } from "../../motifs/sky/LightGlows";
+import { Raindrops } from "../../motifs/sky/Raindrops";
 import { getTextEdges } from "../../paths/layoutBounds";
-import { formatTransform } from "../../paths/placement";
+import { formatTransform, type Placement } from "../../paths/placement";
 import { repeatPath } from "../../paths/repeatPath";
 import { scatterPlacements } from "../../paths/scatter";
 
@@ -21,37 +22,31 @@ const REAR_CLOUD_TOP_PATH =
   "M-20 130C-14 76 50 44 104 66C140 0 270 0 310 56C390-50 630-50 700 50C750 14 820 24 850 68C910 46 976 84 976 140C996 136 1010 142 1020 150";
 const FRONT_CLOUD_TOP_PATH =
   "M-20 240C-4 176 60 156 108 176C110 90 220 50 296 104C340 10 520-6 590 86C660 36 780 66 796 146C860 118 936 156 942 216C976 206 1004 220 1020 240";
-const DROP_PATH = "M0-14C3-6 7-1 7 4C7 13-7 13-7 4C-7-1-3-6 0-14Z";
+
 const STREAK_PATH = "M0-20L2 17Q0 21-2 17Z";
 const RAIN_ROTATION = 8;
 
-/** With a photo, `SharedUmbrellaPhotoOverlay` draws the ground and the birds. */
+/** With a photo, `SharedUmbrellaPhotoOverlay` draws the birds. */
 export function SharedUmbrellaBackdrop({ colors, layout }: BackdropProps): ReactNode {
   const { width, height, photoSlot } = layout;
-  const { petal, foliage } = colors;
+  const { isDark } = colors;
+  const skyRamp = createPastelRamp(colors.foliage);
   const artTop = getTextEdges(layout).bottom;
   const birds = getBirdsPlacement(layout);
   const dryRect = createCenteredRect(birds, {
-    width: 490 * birds.scale,
+    width: 530 * birds.scale,
     height: 560 * birds.scale
   });
-  const buildRainPath = (pathData: string, spacing: number, seed: number): string => {
-    const area = { x: 0, y: artTop + 50, width, height: birds.y - artTop - 100 };
-    const drops = scatterPlacements({
-      area,
-      spacing,
-      seed,
-      excludedRects: [dryRect]
-    });
-    return repeatPath(
-      pathData,
-      drops.map((drop) => ({ ...drop, rotation: RAIN_ROTATION }))
-    );
+  const createRainPlacements = (spacing: number, seed: number): Placement[] => {
+    const area = { x: 0, y: artTop + 50, width, height: height - artTop - 50 };
+    return scatterPlacements({ area, spacing, seed, excludedRects: [dryRect] }).map((drop) => ({
+      ...drop,
+      rotation: RAIN_ROTATION
+    }));
   };
-
   return (
     <>
-      <Rect width={width} height={height} fill={colors.isDark ? colors.black : petal.faint} />
+      <Rect width={width} height={height} fill={isDark ? colors.black : skyRamp.base} />
       <Path
         d={CLOUD_BOTTOM_PATH}
         transform={formatTransform({
@@ -60,18 +55,21 @@ export function SharedUmbrellaBackdrop({ colors, layout }: BackdropProps): React
           scale: 1.16,
           isMirrored: true
         })}
-        fill={
-          colors.isDark ? colors.background : mixColors(petal.faint, colors.backgroundTint, 0.5)
-        }
+        fill={isDark ? colors.background : skyRamp.light}
+      />
+      <LightGlows
+        centers={[{ x: birds.x, y: birds.y - 130 * birds.scale }]}
+        radius={400 * birds.scale}
+        color={isDark ? colors.petal.deep : colors.yellow.pale}
       />
       <Path
-        d={buildRainPath(STREAK_PATH, 56, 3)}
+        d={repeatPath(STREAK_PATH, createRainPlacements(58, 3))}
         fill={colors.white}
-        fillOpacity={colors.isDark ? 0.3 : 0.8}
+        fillOpacity={isDark ? 0.3 : 0.6}
       />
-      <Path
-        d={buildRainPath(DROP_PATH, 76, 8)}
-        fill={mixColors(foliage.dark, foliage.light, 0.45)}
+      <Raindrops
+        placements={createRainPlacements(96, 8)}
+        ramp={isDark ? skyRamp : { ...skyRamp, base: skyRamp.pale, pale: colors.white }}
       />
       <Path d={`${REAR_CLOUD_TOP_PATH}V260H-20Z`} fill={colors.background} />
       <Path d={`${FRONT_CLOUD_TOP_PATH}V${artTop - 100}H-20Z`} fill={colors.backgroundTint} />
@@ -87,12 +85,7 @@ export function SharedUmbrellaBackdrop({ colors, layout }: BackdropProps): React
         strokeWidth={4}
         strokeDasharray="12 12"
       />
-      {!photoSlot && (
-        <>
-          <RainyGround colors={colors} layout={layout} flowerScale={Math.min(birds.scale, 1.1)} />
-          <ShelteredBirds placement={birds} colors={colors} />
-        </>
-      )}
+      {!photoSlot && <ShelteredBirds colors={colors} layout={layout} />}
     </>
   );
 }

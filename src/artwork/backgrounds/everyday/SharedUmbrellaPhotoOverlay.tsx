@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 
-import { RainyGround } from "./RainyGround";
-import { getBirdsPlacement, ShelteredBirds } from "./ShelteredBirds";
+import { ShelteredBirds } from "./ShelteredBirds";
 import type { PhotoOverlayProps } from "../../../types/artwork";
 import { PhotoOutline } from "../../motifs/PhotoOutline";
 import { Rainbow } from "../../motifs/sky/Rainbow";
 
-/** Frames the arched photo with a rainbow and stands the birds beside it. */
+/** Frames the arched photo with a rainbow and draws the birds beside it. */
 export function SharedUmbrellaPhotoOverlay({
   colors,
   layout,
@@ -23,8 +22,8 @@ export function SharedUmbrellaPhotoOverlay({
         legLength={(layout.height - y - radius) / scale}
       />
       <PhotoOutline slot={photoSlot} stroke={colors.white} strokeWidth={7} />
-      <RainyGround colors={colors} layout={layout} flowerScale={0.66} />
-      <ShelteredBirds placement={getBirdsPlacement(layout)} colors={colors} />
+
+      <ShelteredBirds colors={colors} layout={layout} />
     </>
   );
 }

@@ -32,18 +32,18 @@ const LEAF_PLACEMENTS = [
 ];
 const POSY_LEAF_PLACEMENTS = [
   { x: -20, y: -20, rotation: -88, scale: 0.8 },
-  { x: 60, y: -14, rotation: 88, scale: 0.8 },
+  { x: 24, y: -18, rotation: 88, scale: 0.8 },
   { x: -4, y: -50, rotation: -22, scale: 0.85 }
 ];
 
 /** A bouquet in a footed bowl, 400 wide and 310 tall, standing on the origin. */
 export function SupperBouquet({ placement, colors }: SupperFlowersProps): ReactNode {
-  const { gold, petal, foliage } = colors;
+  const { amber, gold, petal, foliage } = colors;
   const whiteRamp = createWhiteRamp(colors);
   return (
     <G transform={formatTransform(placement)}>
-      <Path d={VASE_PATH} fill={gold.base} />
-      <RoundStroke d={FLUTES_PATH} stroke={gold.deep} strokeWidth={2.5} />
+      <Path d={VASE_PATH} fill={amber.base} />
+      <RoundStroke d={FLUTES_PATH} stroke={amber.deep} strokeWidth={2.5} />
       <Sprigs placements={SPRIG_PLACEMENTS} ramp={foliage} />
       <BlossomSpray
         placement={{ x: 50, y: -186, rotation: 28, scale: 0.95 }}
@@ -68,12 +68,12 @@ export function SupperBouquet({ placement, colors }: SupperFlowersProps): ReactN
   );
 }
 
-/** Two flower heads and leaves, 240 wide and 130 tall, lying on the origin. */
+/** A peony and leaves, 240 wide and 130 tall, lying on the origin. */
 export function SupperPosy({ placement, colors }: SupperFlowersProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
       <Leaves placements={POSY_LEAF_PLACEMENTS} ramp={colors.foliage} />
-      <Rose placement={{ x: 56, y: -22, scale: 0.34, rotation: 20 }} ramp={colors.gold} />
+
       <Peony placement={{ x: 0, y: -36, scale: 0.5 }} ramp={colors.petal} colors={colors} />
     </G>
   );

@@ -6,6 +6,7 @@ import { SIDE_BRANCH } from "./lemonBranchShapes";
 import { getBoundingRect, insetRect } from "../../../services/geometry/rects";
 import type { BackdropProps } from "../../../types/artwork";
 import type { Rect } from "../../../types/geometry";
+import { createPastelRamp } from "../../derivedRamps";
 import { LemonBranch } from "../../motifs/botanical/LemonBranch";
 import { getContentRects } from "../../paths/layoutBounds";
 import { createLinearPlacements } from "../../paths/placement";
@@ -39,24 +40,28 @@ export function LemonBranchesBackdrop({ colors, layout }: BackdropProps): ReactN
   const hasSideBranches = !photoSlot && height > width;
   return (
     <>
-      <Path d={stripesPath} stroke={colors.gold.faint} strokeWidth={stripeSpacing / 2} />
+      <Path
+        d={stripesPath}
+        stroke={colors.isDark ? colors.foliage.faint : createPastelRamp(colors.foliage).light}
+        strokeWidth={stripeSpacing / 2}
+      />
       <Path
         d={buildNotchedRectPath(panelRect)}
         fill={colors.backgroundTint}
-        stroke={colors.gold.base}
+        stroke={colors.amber.base}
         strokeWidth={5}
       />
       <Path
         d={buildNotchedRectPath(insetRect(panelRect, 13))}
         fill="none"
-        stroke={colors.gold.base}
+        stroke={colors.amber.base}
         strokeWidth={1.8}
       />
       {hasSideBranches && (
         <>
-          <LemonBranch placement={{ x: 0, y: 0.64 * height }} shape={SIDE_BRANCH} colors={colors} />
+          <LemonBranch placement={{ x: 0, y: 0.52 * height }} shape={SIDE_BRANCH} colors={colors} />
           <LemonBranch
-            placement={{ x: width, y: 0.16 * height, isMirrored: true }}
+            placement={{ x: width, y: 0.23 * height, isMirrored: true }}
             shape={SIDE_BRANCH}
             colors={colors}
           />

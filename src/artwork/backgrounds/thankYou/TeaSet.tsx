@@ -11,9 +11,9 @@ import { formatTransform, ORIGIN } from "../../paths/placement";
 
 /** A teapot, two stacked cups and two macarons, with their shadows on the tablecloth. */
 export function TeaSet({ colors, layout }: BackdropProps): ReactNode {
-  const { primary, accent, secondary } = colors;
+  const { primary, red, amber, foliage } = colors;
   const { teapot, cups, macarons, steam } = getTeaSetLayout(layout);
-  const shadowProps = { fill: accent.dark, fillOpacity: 0.22 };
+  const shadowProps = { fill: red.deep, fillOpacity: 0.26 };
   return (
     <>
       <G transform={formatTransform(teapot)}>
@@ -26,21 +26,21 @@ export function TeaSet({ colors, layout }: BackdropProps): ReactNode {
           placement={{ x: 0, y: 0, isMirrored: true }}
           pattern="stripes"
           isEmpty
-          ramp={secondary}
+          ramp={amber}
           colors={colors}
         />
         <Teacup
           placement={{ x: -4, y: -136, rotation: 4 }}
           pattern="flowers"
-          ramp={accent}
+          ramp={red}
           colors={colors}
         />
       </G>
-      <Steam placement={steam} ramp={secondary} />
+      <Steam placement={steam} ramp={foliage} />
       <G transform={formatTransform(macarons)}>
-        <Ellipse cx={6} cy={-2} rx={62} ry={8} {...shadowProps} />
-        <Macaron placement={ORIGIN} ramp={secondary} colors={colors} />
-        <Macaron placement={{ x: -4, y: -61, rotation: -6 }} ramp={accent} colors={colors} />
+        <Ellipse cx={6} cy={30} rx={70} ry={8} {...shadowProps} />
+        <Macaron placement={ORIGIN} ramp={amber} colors={colors} />
+        <Macaron placement={{ x: -4, y: -61, rotation: -6 }} ramp={red} colors={colors} />
       </G>
     </>
   );

@@ -1,69 +1,84 @@
 import type { ReactNode } from "react";
-import { G, Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import { TeaSet } from "./TeaSet";
 import { getTeaSetLayout } from "./teaSetLayout";
-import { CARD_WIDTH } from "../../../services/layout/cardDimensions";
 import type { BackdropProps } from "../../../types/artwork";
-import { mixColors } from "../../artColors";
-import { createLinearPlacements, formatTransform, type Placement } from "../../paths/placement";
-import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
-import { buildCirclePath } from "../../paths/shapes";
+import { ClimbingRose, type ClimbingRoseShape } from "../../motifs/botanical/ClimbingRose";
+import { WallTiles } from "../../motifs/home/WallTiles";
+import { GinghamTabletop } from "../../motifs/table/GinghamTabletop";
+import { TableSkirt } from "../../motifs/table/TableSkirt";
+import { createLinearPlacements } from "../../paths/placement";
+import { repeatPath } from "../../paths/repeatPath";
 
-const TILE_PATH = "M-48-48H48V48H-48Z";
-const TILE_PETAL_PATH = "M0-6Q-13-22 0-40Q13-22 0-6ZM13-13L16-22L22-22L22-16Z";
-const SCALLOP_PATH = "M-25 0H25V8C25 40-25 40-25 8Z";
-const FRONT_EDGE_Y = 100;
+const TABLE_DEPTH = 96;
+/** The table covers half of the lower row of tiles. */
+const HIDDEN_TILE_HEIGHT = 50;
+const STRIPE_COUNT = 10;
+const STRIPE_PATH = "M-22 0h44V1500h-44ZM-33 0h4V1500h-4ZM29 0h4V1500h-4Z";
 
-/** Returns `count` placements evenly spread over the card's width. */
-function createRow(count: number, y: number): Placement[] {
-  const spacing = CARD_WIDTH / count;
-  return createLinearPlacements(count, { x: spacing / 2, y }, { x: spacing, y: 0 });
-}
+/** From the card's top-right corner, within 235 of the right edge or 78 of the top edge. */
+const CORNER_ROSE: ClimbingRoseShape = {
+  sprigs: [
+    { x: -200, y: 10, scale: 1.2, rotation: -92 },
+    { x: -40, y: 180, scale: 1.25, rotation: 172 },
+    { x: -90, y: 130, rotation: 204 },
+    { x: -60, y: 40, rotation: -110 }
+  ],
+  stemPath: "M10 20C-120 60-260 0-420 34M0 40C-70 120-20 240-52 340M-60 150Q-150 190-176 250",
+  leaves: [
+    { x: -150, y: 70, rotation: -128 },
+    { x: -110, y: 140, scale: 1.1, rotation: -118 },
+    { x: -80, y: 170, scale: 1.1, rotation: -160 },
+    { x: -250, y: 26, scale: 0.8, rotation: -108 },
+    { x: -240, y: 26, scale: 0.8, rotation: -58 },
+    { x: -330, y: 22, scale: 0.66, rotation: -116 },
+    { x: -340, y: 22, scale: 0.66, rotation: -62 },
+    { x: -42, y: 270, scale: 0.8, rotation: 140 },
+    { x: -42, y: 280, scale: 0.8, rotation: -140 },
+    { x: -30, y: 150, scale: 0.9, rotation: 150 },
+    { x: -60, y: 50, rotation: 40 },
+    { x: -120, y: 50, scale: 0.9, rotation: -20 }
+  ],
+  buds: [
+    { x: -418, y: 34, rotation: -102 },
+    { x: -52, y: 338, rotation: 196 },
+    { x: -175, y: 248, rotation: 204 }
+  ],
+  blossoms: [
+    { x: -274, y: 36, scale: 0.26 },
+    { x: -180, y: 142, scale: 0.27, rotation: 20 },
+    { x: -24, y: 172, scale: 0.24, rotation: 40 },
+    { x: -112, y: 236, scale: 0.22 },
+    { x: -24, y: 30, scale: 0.26 }
+  ],
+  paleRoses: [
+    { x: -196, y: 44, scale: 0.5, rotation: -30 },
+    { x: -58, y: 226, scale: 0.5, rotation: 16 }
+  ],
+  roses: [{ x: -96, y: 102, scale: 0.84, rotation: -24 }]
+};
 
-/** A lace valance, wall tiles and a gingham tablecloth. With a photo, the overlay draws the tea set. */
+/** Striped wallpaper, roses, tiles and a table. With a photo, the overlay draws the tea set. */
 export function TeapotBackdrop({ colors, layout }: BackdropProps): ReactNode {
-  const { accent, secondary, white } = colors;
-  const tiles = [...createRow(10, -150), ...createRow(10, -50)];
-  const lacePath =
-    SCALLOP_PATH +
-    buildCirclePath(0, 21, 3.6) +
-    buildCirclePath(-12, 14, 2.6) +
-    buildCirclePath(12, 14, 2.6);
-  const valanceScallops = createRow(12, 0).map((scallop) => ({ ...scallop, scale: 20 / 12 }));
+  const { tableBackEdgeY } = getTeaSetLayout(layout);
+  const stripeSpacing = layout.width / STRIPE_COUNT;
+  const stripes = createLinearPlacements(
+    STRIPE_COUNT,
+    { x: stripeSpacing / 2, y: 0 },
+    { x: stripeSpacing, y: 0 }
+  );
   return (
     <>
-      <Path d={repeatPath(lacePath, valanceScallops)} fill={secondary.faint} fillRule="evenodd" />
-      <G transform={formatTransform({ x: 0, y: getTeaSetLayout(layout).tableBackEdgeY })}>
-        <Path d={repeatPath(TILE_PATH, tiles)} fill={secondary.faint} />
-        <Path
-          d={repeatPath(buildRadialPath(TILE_PETAL_PATH, 4, 45), tiles)}
-          fill={colors.backgroundTint}
-        />
-        <Path d="M0 0H1000V260H0Z" fill={mixColors(white, accent.pale, 0.45)} />
-        <Path
-          d={repeatPath("M-16 0H16V160H-16Z", createRow(16, FRONT_EDGE_Y))}
-          fill={accent.base}
-          fillOpacity={0.55}
-        />
-        <Path
-          d="M0 124H1000M0 188H1000M0 252H1000"
-          stroke={accent.base}
-          strokeWidth={32}
-          strokeOpacity={0.55}
-        />
-        <Path
-          d={repeatPath(lacePath, createRow(20, FRONT_EDGE_Y))}
-          fill={white}
-          fillRule="evenodd"
-        />
-        <Path
-          d={`M0 ${FRONT_EDGE_Y}H1000`}
-          stroke={accent.light}
-          strokeWidth={3}
-          strokeDasharray="10 7"
-        />
-      </G>
+      <Path d={repeatPath(STRIPE_PATH, stripes)} fill={colors.backgroundTint} />
+      <ClimbingRose placement={{ x: layout.width, y: 0 }} shape={CORNER_ROSE} colors={colors} />
+      <WallTiles
+        bottom={tableBackEdgeY + HIDDEN_TILE_HEIGHT}
+        ramp={colors.foliage}
+        colors={colors}
+      />
+      <GinghamTabletop top={tableBackEdgeY} depth={TABLE_DEPTH} ramp={colors.red} colors={colors} />
+      <TableSkirt top={tableBackEdgeY + TABLE_DEPTH} ramp={colors.red} colors={colors} />
       {!layout.photoSlot && <TeaSet colors={colors} layout={layout} />}
     </>
   );

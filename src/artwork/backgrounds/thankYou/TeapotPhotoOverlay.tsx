@@ -10,7 +10,7 @@ export function TeapotPhotoOverlay({ colors, layout, photoSlot }: PhotoOverlayPr
   return (
     <>
       <PhotoOutline slot={photoSlot} outset={3} stroke={colors.white} strokeWidth={14} />
-      <DottedPhotoBorder photoSlot={photoSlot} ramp={colors.secondary} colors={colors} />
+      <DottedPhotoBorder photoSlot={photoSlot} ramp={colors.primary} colors={colors} />
       <TeaSet colors={colors} layout={layout} />
     </>
   );

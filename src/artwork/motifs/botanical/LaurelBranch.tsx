@@ -17,10 +17,10 @@ type LaurelBranchProps = {
   colors: ArtColors;
 };
 
-const NODE_COUNT = 13;
+const NODE_COUNT = 15;
 /** Degrees, counterclockwise from the bottom of the ellipse. */
 const FIRST_NODE_ANGLE = 17;
-const LAST_NODE_ANGLE = 156;
+const LAST_NODE_ANGLE = 169;
 
 const BERRY_STALKS_PATH = "M0 0Q30-30 76-92M52-60Q70-64 88-70M52-60Q54-80 56-98";
 const BERRIES: readonly Placement[] = [
@@ -49,7 +49,7 @@ export function LaurelBranch({
   radiusY,
   colors
 }: LaurelBranchProps): ReactNode {
-  const { gold, foliage, petal } = colors;
+  const { amber, foliage, red } = colors;
   const nodes = Array.from({ length: NODE_COUNT }, (_, index) =>
     getNode(index / (NODE_COUNT - 1), radiusX, radiusY)
   );
@@ -59,24 +59,24 @@ export function LaurelBranch({
   const buildBerriesPath = (x: number, y: number, radius: number): string =>
     repeatPath(repeatPath(buildCirclePath(x, y, radius), BERRIES), berryNodes);
   const sideLeafColors = {
-    color: gold.base,
-    shadeColor: mixColors(gold.dark, gold.deep, 0.55),
-    veinColor: gold.deep
+    color: amber.base,
+    shadeColor: mixColors(amber.dark, amber.deep, 0.55),
+    veinColor: amber.deep
   };
   return (
     <G transform={formatTransform(placement)}>
       <LaurelLeaves
         nodes={nodes.slice(1)}
         offset={{ x: 10, y: 12, rotation: 47, scale: 1.06 }}
-        color={colors.isDark ? foliage.deep : foliage.light}
-        shadeColor={colors.isDark ? mixColors(foliage.deep, colors.black, 0.3) : foliage.base}
+        color={colors.isDark ? foliage.base : foliage.light}
+        shadeColor={colors.isDark ? foliage.dark : mixColors(foliage.base, foliage.light, 0.5)}
         veinColor={foliage.dark}
       />
-      <RoundStroke d={stemPath} stroke={gold.deep} strokeWidth={7} />
+      <RoundStroke d={stemPath} stroke={amber.deep} strokeWidth={7} />
       <Path
         d={repeatPath(BERRY_STALKS_PATH, berryNodes)}
         fill="none"
-        stroke={gold.dark}
+        stroke={amber.dark}
         strokeWidth={2.6}
       />
       <LaurelLeaves
@@ -92,13 +92,13 @@ export function LaurelBranch({
       <LaurelLeaves
         nodes={nodes}
         offset={{ x: 0, y: -4, rotation: 2, scale: 0.8 }}
-        color={mixColors(gold.light, gold.pale, 0.3)}
-        shadeColor={mixColors(gold.base, gold.light, 0.3)}
-        veinColor={gold.dark}
+        color={mixColors(amber.light, amber.pale, 0.3)}
+        shadeColor={mixColors(amber.base, amber.light, 0.3)}
+        veinColor={amber.dark}
       />
-      <Path d={buildBerriesPath(0, 0, 10)} fill={petal.dark} />
-      <Path d={buildBerriesPath(-1, -1.5, 8)} fill={petal.base} />
-      <Path d={buildBerriesPath(-3, -4, 2.5)} fill={petal.pale} />
+      <Path d={buildBerriesPath(0, 0, 10)} fill={red.dark} />
+      <Path d={buildBerriesPath(-1, -1.5, 8)} fill={colors.isDark ? red.base : red.light} />
+      <Path d={buildBerriesPath(-3, -4, 2.5)} fill={red.pale} />
     </G>
   );
 }

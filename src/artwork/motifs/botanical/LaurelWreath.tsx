@@ -5,7 +5,6 @@ import { LaurelBranch } from "./LaurelBranch";
 import type { ArtColors } from "../../../types/artwork";
 import { formatTransform, ORIGIN, type Placement } from "../../paths/placement";
 import { Bow } from "../ornaments/Bow";
-import { FacetedStars } from "../sky/FacetedStars";
 
 type LaurelWreathProps = {
   placement: Placement;
@@ -15,15 +14,15 @@ type LaurelWreathProps = {
   colors: ArtColors;
 };
 
-/** Two branches, a star and a bow, centered on the origin and reaching 115 beyond the radii. */
+/** Two branches and a bow, centered on the origin and reaching 115 beyond the radii. */
 export function LaurelWreath({ placement, ...branchProps }: LaurelWreathProps): ReactNode {
   const { radiusY, colors } = branchProps;
   return (
     <G transform={formatTransform(placement)}>
       <LaurelBranch placement={ORIGIN} {...branchProps} />
       <LaurelBranch placement={{ x: 0, y: 0, isMirrored: true }} {...branchProps} />
-      <FacetedStars placements={[{ x: 0, y: 10 - radiusY, scale: 1.15 }]} ramp={colors.gold} />
-      <Bow hasLongTails placement={{ x: 0, y: radiusY, scale: 1.5 }} ramp={colors.petal} />
+
+      <Bow hasLongTails placement={{ x: 0, y: radiusY, scale: 1.5 }} ramp={colors.red} />
     </G>
   );
 }

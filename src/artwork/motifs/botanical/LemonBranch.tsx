@@ -6,6 +6,7 @@ import { Leaves } from "./Leaves";
 import { Lemon } from "./Lemon";
 import type { ArtColors } from "../../../types/artwork";
 import { mixColors } from "../../artColors";
+import { createDistantRamp } from "../../derivedRamps";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { repeatPath } from "../../paths/repeatPath";
 import { RoundStroke } from "../RoundStroke";
@@ -36,37 +37,31 @@ const BUD_CLUSTER: Placement[] = [
 
 /** Draws the stems, glossy leaves, fruit and blossoms of `shape`. */
 export function LemonBranch({ placement, shape, colors }: LemonBranchProps): ReactNode {
-  const { foliage, gold, petal } = colors;
-  const stemColor = mixColors(foliage.deep, gold.deep, 0.5);
-  const distantColor = colors.isDark ? mixColors(foliage.deep, colors.black, 0.25) : foliage.faint;
-  const backRamp = {
-    ...foliage,
-    light: distantColor,
-    base: mixColors(distantColor, foliage.base, 0.3),
-    dark: mixColors(distantColor, foliage.base, 0.44)
-  };
+  const { foliage, amber, red } = colors;
+  const stemColor = mixColors(foliage.deep, amber.deep, 0.5);
+
   const frontRamp = {
     ...foliage,
     light: foliage.pale,
-    base: mixColors(foliage.base, gold.pale, 0.3),
-    dark: mixColors(foliage.base, gold.light, 0.14)
+    base: mixColors(foliage.base, amber.pale, 0.3),
+    dark: mixColors(foliage.base, amber.light, 0.14)
   };
   return (
     <G transform={formatTransform(placement)}>
-      <Leaves placements={shape.backLeaves} ramp={backRamp} />
+      <Leaves placements={shape.backLeaves} ramp={createDistantRamp(colors)} />
       <RoundStroke d={shape.stemPath} stroke={stemColor} strokeWidth={8} />
       <Leaves placements={shape.leaves} ramp={foliage} />
       <Path d={repeatPath(LEAF_GLOSS_PATH, shape.leaves)} fill={colors.white} fillOpacity={0.45} />
       {shape.lemons.map((lemon, index) => (
-        <Lemon key={index} placement={lemon} ramp={colors.yellow} />
+        <Lemon key={index} placement={lemon} colors={colors} />
       ))}
       <Path d={repeatPath(CALYX_PATH, shape.lemons)} fill={stemColor} />
       <Leaves placements={shape.frontLeaves} ramp={frontRamp} />
       <RoundStroke d={repeatPath(BUD_STALKS_PATH, shape.buds)} stroke={stemColor} strokeWidth={3} />
-      <Path d={repeatPath(repeatPath(BUD_PATH, BUD_CLUSTER), shape.buds)} fill={petal.base} />
+      <Path d={repeatPath(repeatPath(BUD_PATH, BUD_CLUSTER), shape.buds)} fill={red.base} />
       <Path
         d={repeatPath(repeatPath(BUD_HIGHLIGHT_PATH, BUD_CLUSTER), shape.buds)}
-        fill={petal.light}
+        fill={red.light}
       />
       <CitrusBlossoms placements={shape.blossoms} colors={colors} />
     </G>

@@ -1,42 +1,44 @@
-import { colord } from "colord";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import type { Rect } from "../../../types/geometry";
+import { createPastelRamp, getPanelColor } from "../../derivedRamps";
+import { buildArchPath } from "../../paths/shapes";
+import { PatternedShape } from "../PatternedShape";
 import { RoundStroke } from "../RoundStroke";
+import { LightGlows } from "../sky/LightGlows";
 
-type DecoArchProps = { rect: Rect; colors: ArtColors };
+type DecoArchProps = PropsWithChildren<{ rect: Rect; colors: ArtColors }>;
 
-/** Returns an arch that is open at the bottom, with its top and sides moved out by `outset`. */
-function buildArchPath({ x, y, width, height }: Rect, outset: number): string {
-  const radius = width / 2 + outset;
-  return `M${x - outset} ${y + height}V${y + width / 2}a${radius} ${radius} 0 0 1 ${2 * radius} 0V${y + height}`;
-}
+/** A glowing niche that fills `rect` and clips `children`, inside a beaded molding 30 wide. */
+export function DecoArch({ rect, colors, children }: DecoArchProps): ReactNode {
+  const { amber, petal } = colors;
+  const radius = rect.width / 2;
+  const center = { x: rect.x + radius, y: rect.y + radius };
+  const glowCenter = { x: center.x, y: rect.y + 0.62 * rect.height };
+  const buildOutlinePath = (outset: number): string =>
+    buildArchPath(center, radius + outset, rect.height - radius);
 
-/** A dark arched niche that fills `rect`, inside a beaded molding 30 wide. */
-export function DecoArch({ rect, colors }: DecoArchProps): ReactNode {
-  const { foliage, gold } = colors;
-  // Mixing with `colors.black` turns gray on dark palettes, so only the hue of `foliage` is kept.
-  const nicheColor = colord({ h: colord(foliage.base).hue(), s: 42, l: 20 }).toHex();
   return (
     <>
-      <Path
-        d={buildArchPath(rect, 28)}
-        fill={colors.background}
-        stroke={gold.base}
-        strokeWidth={3}
-      />
+      <Path d={buildOutlinePath(28)} fill={colors.background} stroke={amber.base} strokeWidth={3} />
       <RoundStroke
-        d={buildArchPath(rect, 15)}
-        stroke={gold.base}
+        d={buildOutlinePath(15)}
+        stroke={amber.base}
         strokeWidth={8}
         strokeDasharray="0.1 18"
       />
-      <Path d={buildArchPath(rect, 0)} fill={nicheColor} stroke={gold.base} strokeWidth={6} />
-      <Path d={buildArchPath(rect, -0.09 * rect.width)} fill={foliage.base} fillOpacity={0.08} />
-      <Path d={buildArchPath(rect, -0.18 * rect.width)} fill={foliage.base} fillOpacity={0.08} />
-      <Path d={buildArchPath(rect, -0.27 * rect.width)} fill={foliage.base} fillOpacity={0.08} />
+      <PatternedShape pathData={buildOutlinePath(0)} fill={getPanelColor(colors, petal)}>
+        <LightGlows
+          centers={[glowCenter]}
+          radius={0.95 * rect.height}
+          color={createPastelRamp(petal).base}
+        />
+        <LightGlows centers={[glowCenter]} radius={0.5 * rect.height} color={petal.light} />
+        {children}
+      </PatternedShape>
+      <Path d={buildOutlinePath(0)} fill="none" stroke={amber.base} strokeWidth={6} />
     </>
   );
 }

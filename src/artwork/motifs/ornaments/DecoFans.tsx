@@ -36,11 +36,11 @@ export function DecoFans({ placements, bladeCount, ramp, colors }: DecoFansProps
       <Path
         d={bladesPath + buildFansPath(BAND_PATH)}
         fill="none"
-        stroke={colors.gold.base}
+        stroke={colors.amber.base}
         strokeWidth={2.5}
         strokeLinejoin="round"
       />
-      <Path d={buildFansPath(HUB_SECTOR_PATH)} fill={colors.gold.base} />
+      <Path d={buildFansPath(HUB_SECTOR_PATH)} fill={colors.amber.base} />
     </>
   );
 }

@@ -1,39 +1,29 @@
-import { type ReactNode, useId } from "react";
-import { ClipPath, Defs, G, Path } from "react-native-svg";
+import type { ReactNode } from "react";
+import { G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import type { Point } from "../../../types/geometry";
-import { repeatPath } from "../../paths/repeatPath";
+import { formatTransform } from "../../paths/placement";
+import { buildRadialPath } from "../../paths/repeatPath";
 
-type DecoSunburstProps = { center: Point; clipPathData: string; colors: ArtColors };
+type DecoSunburstProps = { center: Point; colors: ArtColors };
 
-const RAY_COUNT = 18;
-/** Spans 5°, half of the angle between two rays. */
-const RAY_PATH = "M0 0L-43.7-1000H43.7Z";
+const RAY_COUNT = 48;
+const WIDE_RAY_PATH = "M0 0L-30-1000H30Z";
+const THIN_RAY_PATH = "M0 0L-3-1000H3Z";
 
-/** A half turn of gilded rays above `center`, clipped to `clipPathData`. */
-export function DecoSunburst({ center, clipPathData, colors }: DecoSunburstProps): ReactNode {
-  const clipId = useId();
-  const rays = Array.from({ length: RAY_COUNT }, (_, index) => ({
-    ...center,
-    rotation: (180 * (index + 0.5)) / RAY_COUNT - 90
-  }));
+/** Alternating wide and thin gilded rays of length 1000 around `center`. */
+export function DecoSunburst({ center, colors }: DecoSunburstProps): ReactNode {
   return (
-    <>
-      <Defs>
-        <ClipPath id={clipId}>
-          <Path d={clipPathData} />
-        </ClipPath>
-      </Defs>
-      <G clipPath={`url(#${clipId})`}>
-        <Path
-          d={repeatPath(RAY_PATH, rays)}
-          fill={colors.petal.faint}
-          stroke={colors.gold.base}
-          strokeWidth={1.8}
-          strokeLinejoin="round"
-        />
-      </G>
-    </>
+    <G transform={formatTransform(center)}>
+      <Path
+        d={buildRadialPath(WIDE_RAY_PATH, RAY_COUNT)}
+        fill={colors.isDark ? colors.backgroundTint : colors.amber.faint}
+      />
+      <Path
+        d={buildRadialPath(THIN_RAY_PATH, RAY_COUNT, 180 / RAY_COUNT)}
+        fill={colors.amber.base}
+      />
+    </G>
   );
 }

@@ -44,11 +44,11 @@ export function SteppedBorder({ rect, colors }: SteppedBorderProps): ReactNode {
     buildPolygonPath(corners) + buildSteppedRectPath(insetRect(rect, STEPPED_BORDER_WIDTH));
   return (
     <>
-      <Path d={thinRulesPath} fill="none" stroke={colors.gold.base} strokeWidth={2.5} />
+      <Path d={thinRulesPath} fill="none" stroke={colors.amber.base} strokeWidth={2.5} />
       <Path
         d={buildSteppedRectPath(insetRect(rect, STEPPED_BORDER_WIDTH / 2))}
         fill="none"
-        stroke={colors.gold.base}
+        stroke={colors.amber.base}
         strokeWidth={7}
       />
       <DecoFans

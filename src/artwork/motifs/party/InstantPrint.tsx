@@ -17,7 +17,10 @@ export const PICTURE_SIZE = 400;
 const PAPER_PATH = "M-216-222H216q6 0 6 6V274q0 6-6 6H-216q-6 0-6-6V-216q0-6 6-6Z";
 export const PICTURE_PATH = "M-200-200H200V200H-200Z";
 
-/** An instant print, x in [-222, 222] and y in [-222, 280], whose picture is centered on the origin. */
+/**
+ * An instant print, x in [-222, 222] and y in [-222, 280], whose picture is centered on the
+ * origin.
+ */
 export function InstantPrint({
   placement,
   pictureColor,

@@ -22,7 +22,10 @@ function projectPoint(latitude: number, longitude: number): Point & { isVisible:
   return { x: parallel.x * scale, y: y * scale, isVisible };
 }
 
-/** Returns the visible tiles of a sphere centered on the origin, with `rowCount` rows from pole to pole. */
+/**
+ * Returns the visible tiles of a sphere centered on the origin, with `rowCount` rows from
+ * pole to pole.
+ */
 export const getSphereTiles = memoize((rowCount: number): readonly SphereTile[] => {
   const cellDegrees = 180 / rowCount;
   const extent = TILE_EXTENT * cellDegrees;

@@ -37,7 +37,10 @@ export const CLOUD_SHAPES = {
   }
 };
 
-/** A white cloud shaded with `ramp`, centered on the origin: 200 by 120 if round, 230 by 82 if flat. */
+/**
+ * A white cloud shaded with `ramp`, centered on the origin: 200 by 120 if round, 230 by 82
+ * if flat.
+ */
 export function Cloud({ placement, shape, ramp, colors }: CloudProps): ReactNode {
   const { outline, shade, detail } = CLOUD_SHAPES[shape];
   return (

@@ -22,7 +22,7 @@ export function Rainbow({ placement, colors, legLength }: RainbowProps): ReactNo
     buildArchPath(ORIGIN, INNER_RADIUS + (index + 0.5) * BAND_WIDTH, legLength);
   return (
     <G transform={formatTransform(placement)}>
-      {[colors.foliage.base, colors.gold.light, colors.petal.light].map((color, index) => (
+      {[colors.foliage.dark, colors.yellow.light, colors.red.light].map((color, index) => (
         <Path
           key={color}
           d={buildBandPath(index)}

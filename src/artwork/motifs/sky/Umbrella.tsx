@@ -6,7 +6,13 @@ import { mixColors } from "../../artColors";
 import { formatTransform, type Placement } from "../../paths/placement";
 import { RoundStroke } from "../RoundStroke";
 
-type UmbrellaProps = { placement: Placement; ramp: ColorRamp; colors: ArtColors };
+type UmbrellaProps = {
+  placement: Placement;
+  ramp: ColorRamp;
+  colors: ArtColors;
+  /** Added to the length of the shaft. */
+  shaftExtension?: number;
+};
 
 const LINING_PATH =
   "M-100 0L-60-20H60L100 0Q84 0 72 9Q54 2 38 13Q18 4 0 14Q-18 4-38 13Q-54 2-72 9Q-84 0-100 0Z";
@@ -23,16 +29,26 @@ const RIB_TIPS_PATH = "M-100 0h.1M-66-3h.1M-24-5h.1M24-5h.1M66-3h.1M100 0h.1M0-6
 const HANDLE_PATH = "M0 68V88C0 101 17 101 17 88";
 
 /** An open umbrella, 200 wide, from y = -73 to y = 100. The origin is the center of its rim. */
-export function Umbrella({ placement, ramp, colors }: UmbrellaProps): ReactNode {
+export function Umbrella({
+  placement,
+  ramp,
+  colors,
+  shaftExtension = 0
+}: UmbrellaProps): ReactNode {
   return (
     <G transform={formatTransform(placement)}>
       <Path d={LINING_PATH} fill={mixColors(ramp.dark, ramp.deep, 0.6)} />
       <RoundStroke
-        d="M0-20V70"
+        d={`M0-20V${70 + shaftExtension}`}
         stroke={mixColors(colors.line, colors.background, 0.2)}
         strokeWidth={2.4}
       />
-      <RoundStroke d={HANDLE_PATH} stroke={ramp.deep} strokeWidth={5} />
+      <RoundStroke
+        d={HANDLE_PATH}
+        transform={formatTransform({ x: 0, y: shaftExtension })}
+        stroke={ramp.deep}
+        strokeWidth={5}
+      />
       <Path d={CANOPY_PATH} fill={ramp.base} />
       <Path d={PALE_PANELS_PATH} fill={mixColors(ramp.pale, colors.white, 0.2)} />
       <Path d={SHADE_PATH} fill={ramp.dark} fillOpacity={0.35} />

@@ -24,7 +24,10 @@ const CRUMB_PATH = "M-10-16h1M8-20v2M12 0h1M-4 2v2M-14 14h1M6 20h2";
 const CHEESE_PATH = "M14 56L112 14Q134 44 124 80Z";
 const CHEESE_SIDE_PATH = "M14 56L124 80L122 94L14 68Z";
 
-/** A baguette, slices and cheese on a board, seen from above. It is 475 by 210, centered on the origin. */
+/**
+ * A baguette, slices and cheese on a board, seen from above. It is 475 by 210, centered on
+ * the origin.
+ */
 export function BreadBoard({ placement, colors }: BreadBoardProps): ReactNode {
   const crust = createCrustRamp(colors);
   const scores = createLinearPlacements(5, { x: -158, y: -54 }, { x: 59, y: 0 });

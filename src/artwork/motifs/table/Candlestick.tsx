@@ -15,7 +15,10 @@ const HOLDER_SHINE_PATH = "M-20-4Q-10-8-6-14M-5-33V-39M-6-80V-87";
 const WAX_PATH = "M-10-92L-8-208Q0-204 8-211L10-92Z";
 const DRIP_PATH = "M-8-208Q0-204 8-211L9-190Q6-184 3-190Q0-196-2-188V-172Q-6-164-9-172Z";
 
-/** A lit taper in a brass holder, 64 wide and 256 tall, standing on the origin. Its glow ends at y = -296. */
+/**
+ * A lit taper in a brass holder, 64 wide and 256 tall, standing on the origin. Its glow ends
+ * at y = -296.
+ */
 export function Candlestick({ placement, ramp, colors }: CandlestickProps): ReactNode {
   const { amber } = colors;
   return (

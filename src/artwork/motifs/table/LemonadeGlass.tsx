@@ -3,8 +3,9 @@ import { Circle, G, Path } from "react-native-svg";
 
 import type { ArtColors } from "../../../types/artwork";
 import { formatTransform, type Placement } from "../../paths/placement";
-import { buildRadialPath, repeatPath } from "../../paths/repeatPath";
+import { repeatPath } from "../../paths/repeatPath";
 import { Leaves } from "../botanical/Leaves";
+import { LemonSlice } from "../botanical/LemonSlice";
 import { RoundStroke } from "../RoundStroke";
 
 type LemonadeGlassProps = { placement: Placement; colors: ArtColors };
@@ -15,14 +16,17 @@ const ICE_PLACEMENTS = [
   { x: 6, y: 54, rotation: -18, scale: 0.9 },
   { x: -42, y: 44, rotation: 40, scale: 0.65 }
 ];
-const LEMON_SEGMENT_PATH = "M0-6L-11.5-34Q0-40 11.5-34Z";
+
 const MINT_PLACEMENTS = [
   { x: 18, y: -40, rotation: -24, scale: 0.6 },
   { x: 18, y: -40, rotation: 34, scale: 0.5 }
 ];
 const STRAW_PATH = "M20 10L112-70";
 
-/** A glass of lemonade seen from above, of radius 100 and centered on the origin, with a straw to (120, -78). */
+/**
+ * A glass of lemonade seen from above, of radius 100 and centered on the origin, with a
+ * straw to (120, -78).
+ */
 export function LemonadeGlass({ placement, colors }: LemonadeGlassProps): ReactNode {
   const { yellow, foliage, white } = colors;
   return (
@@ -36,10 +40,7 @@ export function LemonadeGlass({ placement, colors }: LemonadeGlassProps): ReactN
         stroke={white}
         strokeWidth={3}
       />
-      <G transform={formatTransform({ x: -26, y: -18 })}>
-        <Circle r={45} fill={white} stroke={yellow.base} strokeWidth={7} />
-        <Path d={buildRadialPath(LEMON_SEGMENT_PATH, 8)} fill={yellow.base} />
-      </G>
+      <LemonSlice placement={{ x: -26, y: -18, scale: 0.49 }} colors={colors} />
       <Leaves placements={MINT_PLACEMENTS} ramp={foliage} />
       <RoundStroke d={STRAW_PATH} stroke={colors.petal.base} strokeWidth={15} />
       <Path d={STRAW_PATH} stroke={white} strokeWidth={15} strokeDasharray="10 12" />

@@ -59,7 +59,7 @@ export function Teacup({ placement, ramp, colors, pattern, isEmpty }: TeacupProp
       <Path d={patternPath} fill={colors.white} />
       <Path d={BOWL_SHADE_PATH} fill={ramp.deep} fillOpacity={0.22} />
       <Path d={RIM_PATH} fill={colors.white} stroke={ramp.dark} strokeWidth={5} />
-      <Path d={TEA_PATH} fill={isEmpty ? ramp.pale : createCrustRamp(colors).dark} />
+      <Path d={TEA_PATH} fill={isEmpty ? ramp.pale : createCrustRamp(colors).deep} />
     </G>
   );
 }

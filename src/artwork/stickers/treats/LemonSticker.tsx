@@ -15,7 +15,7 @@ export function LemonSticker({ colors }: StickerArtProps): ReactNode {
   return (
     <>
       <Leaves placements={LEAF_PLACEMENTS} ramp={colors.foliage} />
-      <Lemon placement={{ x: 30, y: -54, scale: 0.76, rotation: 36 }} ramp={colors.yellow} />
+      <Lemon placement={{ x: 30, y: -54, scale: 0.76, rotation: 36 }} colors={colors} />
       <CitrusBlossoms placements={BLOSSOM_PLACEMENTS} colors={colors} />
     </>
   );

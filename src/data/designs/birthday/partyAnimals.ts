@@ -19,7 +19,7 @@ export const partyAnimals: Design = {
         fontSizes: { heading: 122, body: 34 }
       },
       withPhoto: {
-        photoSlot: { shape: "circle", rect: { x: 0.29, y: 0.51, width: 0.42, height: 0.42 } },
+        photoSlot: { shape: "circle", rect: { x: 0.29, y: 0.525, width: 0.42, height: 0.405 } },
         textSlots: [{ fields: SLOT_FIELDS, rect: { x: 0.09, y: 0.08, width: 0.82, height: 0.39 } }],
         fontSizes: { heading: 108, body: 34 }
       }

@@ -16,7 +16,7 @@ export const decoToast: Design = {
     square: {
       withoutPhoto: {
         textSlots: [
-          { fields: SLOT_FIELDS, rect: { x: 0.125, y: 0.525, width: 0.75, height: 0.382 } }
+          { fields: SLOT_FIELDS, rect: { x: 0.125, y: 0.522, width: 0.75, height: 0.382 } }
         ],
         fontSizes: { heading: 104, body: 33 }
       },

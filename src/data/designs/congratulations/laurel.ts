@@ -20,27 +20,27 @@ export const laurel: Design = {
     square: {
       withoutPhoto: {
         textSlots: [
-          { fields: ["heading"], rect: { x: 0.258, y: 0.24, width: 0.484, height: 0.15 } },
+          { fields: ["heading"], rect: { x: 0.272, y: 0.272, width: 0.456, height: 0.14 } },
           { fields: BODY_FIELDS, rect: { x: 0.1, y: 0.635, width: 0.8, height: 0.285 } }
         ],
-        fontSizes: { heading: 86, body: 36 }
+        fontSizes: { heading: 81, body: 36 }
       },
       withPhoto: {
-        photoSlot: { shape: "circle", rect: { x: 0.325, y: 0.09, width: 0.35, height: 0.35 } },
-        textSlots: [{ fields: SLOT_FIELDS, rect: { x: 0.1, y: 0.542, width: 0.8, height: 0.378 } }],
-        fontSizes: { heading: 92, body: 34 }
+        photoSlot: { shape: "circle", rect: { x: 0.328, y: 0.132, width: 0.344, height: 0.344 } },
+        textSlots: [{ fields: SLOT_FIELDS, rect: { x: 0.1, y: 0.555, width: 0.8, height: 0.365 } }],
+        fontSizes: { heading: 90, body: 33 }
       }
     },
     tall: {
       withoutPhoto: {
         textSlots: [
-          { fields: ["heading"], rect: { x: 0.207, y: 0.242, width: 0.586, height: 0.142 } },
+          { fields: ["heading"], rect: { x: 0.23, y: 0.268, width: 0.54, height: 0.136 } },
           { fields: BODY_FIELDS, rect: { x: 0.08, y: 0.638, width: 0.84, height: 0.298 } }
         ],
-        fontSizes: { heading: 104, body: 35 }
+        fontSizes: { heading: 96, body: 35 }
       },
       withPhoto: {
-        photoSlot: { shape: "circle", rect: { x: 0.26, y: 0.1, width: 0.48, height: 0.384 } },
+        photoSlot: { shape: "circle", rect: { x: 0.23, y: 0.124, width: 0.54, height: 0.382 } },
         textSlots: [{ fields: SLOT_FIELDS, rect: { x: 0.1, y: 0.598, width: 0.8, height: 0.338 } }],
         fontSizes: { heading: 108, body: 37 }
       }

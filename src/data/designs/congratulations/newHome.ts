@@ -15,10 +15,8 @@ export const newHome: Design = {
   layout: {
     square: {
       withoutPhoto: {
-        textSlots: [
-          { fields: SLOT_FIELDS, rect: { x: 0.09, y: 0.08, width: 0.82, height: 0.425 } }
-        ],
-        fontSizes: { heading: 122, body: 36 }
+        textSlots: [{ fields: SLOT_FIELDS, rect: { x: 0.09, y: 0.08, width: 0.82, height: 0.41 } }],
+        fontSizes: { heading: 122, body: 35 }
       },
       withPhoto: {
         photoSlot: { shape: "arch", rect: { x: 0.572, y: 0.372, width: 0.35, height: 0.41 } },

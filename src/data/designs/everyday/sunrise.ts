@@ -5,7 +5,7 @@ export const sunrise: Design = {
   id: "sunrise",
   name: "Hello, Sunshine",
   category: "everyday",
-  defaultHeading: "Hello, Sunshine!",
+  defaultHeading: "Hello, sunshine!",
   defaultMessage: "No occasion at all. You just make every day a little brighter.",
   defaultPaletteId: "marigold",
   defaultTypeStyleId: "playful",

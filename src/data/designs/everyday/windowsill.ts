@@ -5,7 +5,7 @@ export const windowsill: Design = {
   id: "windowsill",
   name: "Windowsill",
   category: "everyday",
-  defaultHeading: "Thinking of You",
+  defaultHeading: "Thinking of you",
   defaultMessage: "Sending a little sunshine from my window to yours.",
   defaultPaletteId: "meadow",
   defaultTypeStyleId: "classic",

@@ -5,7 +5,7 @@ export const gardenSupper: Design = {
   id: "garden-supper",
   name: "Garden Supper",
   category: "invitation",
-  defaultHeading: "Garden Supper",
+  defaultHeading: "Garden supper",
   defaultMessage: "Join us for good food and long talks under the lights.",
   defaultPaletteId: "plum",
   defaultTypeStyleId: "classic",

@@ -5,7 +5,7 @@ export const mirrorBall: Design = {
   id: "mirror-ball",
   name: "Mirror Ball",
   category: "invitation",
-  defaultHeading: "Come Dancing!",
+  defaultHeading: "Come dancing!",
   defaultMessage: "Wear something that sparkles. We’re saving you a spot on the dance floor.",
   defaultPaletteId: "midnight",
   defaultTypeStyleId: "playful",

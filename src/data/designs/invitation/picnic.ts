@@ -5,7 +5,7 @@ export const picnic: Design = {
   id: "picnic",
   name: "Picnic",
   category: "invitation",
-  defaultHeading: "Picnic Time!",
+  defaultHeading: "Picnic time!",
   defaultMessage: "Bring your favorite blanket. We’ll take care of the pie.",
   defaultPaletteId: "peony",
   defaultTypeStyleId: "classic",
@@ -16,7 +16,7 @@ export const picnic: Design = {
     square: {
       withoutPhoto: {
         textSlots: [{ fields: SLOT_FIELDS, rect: { x: 0.2, y: 0.265, width: 0.6, height: 0.47 } }],
-        fontSizes: { heading: 128, body: 36 }
+        fontSizes: { heading: 104, body: 36 }
       },
       withPhoto: {
         photoSlot: { shape: "circle", rect: { x: 0.33, y: 0.07, width: 0.34, height: 0.34 } },
