@@ -1,4 +1,5 @@
 import { readBlob } from "./browserFileStore";
+import { injectFault } from "./injectFault";
 import { getFileName } from "../../src/services/files/storagePaths";
 import type { ShareSheet } from "../../src/types/adapters";
 import type { OutputFile } from "../../src/types/files";
@@ -19,6 +20,12 @@ export const shareSheet: ShareSheet = {
     downloadFile(file);
     return "saved";
   },
-  openFile: async (file) => void window.open(createFileUrl(file)),
-  shareFile: async (file) => downloadFile(file)
+  async openFile(file) {
+    await injectFault("share");
+    window.open(createFileUrl(file));
+  },
+  async shareFile(file) {
+    await injectFault("share");
+    downloadFile(file);
+  }
 };

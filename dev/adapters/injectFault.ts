@@ -1,4 +1,4 @@
-export type FaultPoint = "open" | "read" | "write" | "capture" | "decode" | "render";
+export type FaultPoint = "open" | "read" | "write" | "capture" | "decode" | "share" | "render";
 
 /** The address is read on every call, so a fault can start and stop without a reload. */
 export function hasFault(kind: "fail" | "stall", point: FaultPoint): boolean {

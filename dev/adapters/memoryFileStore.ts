@@ -6,7 +6,9 @@ export type FileBytes = Uint8Array<ArrayBuffer>;
 type MemoryFileStoreOptions = {
   files: Map<FilePath, FileBytes>;
   getUri: (path: FilePath) => string;
-  /** Called before each change; `bytes` is `null` for a deletion. A rejection prevents the change. */
+  /**
+   * Called before each change; `bytes` is `null` for a deletion. A rejection prevents the change.
+   */
   persistFile: (path: FilePath, bytes: FileBytes | null) => Promise<void>;
 };
 

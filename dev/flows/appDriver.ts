@@ -17,20 +17,33 @@ export function getCardTiles(page: Page): Locator {
   return getButton(page, /, Edited /);
 }
 
+/** The app ignores a tap within 400 ms of a tap on another control at the same position. */
+const MIN_TAP_INTERVAL_MS = 420;
+
+let previousTapTime = 0;
+
+export async function tapControl(control: Locator): Promise<void> {
+  await control
+    .page()
+    .waitForTimeout(Math.max(0, previousTapTime + MIN_TAP_INTERVAL_MS - Date.now()));
+  await control.tap();
+  previousTapTime = Date.now();
+}
+
 export async function pressButton(scope: Page | Locator, name: Name): Promise<void> {
-  await getButton(scope, name).tap();
+  await tapControl(getButton(scope, name));
 }
 
 export async function chooseOption(page: Page, name: Name): Promise<void> {
-  await page.getByRole("radio", { name, exact: true }).tap();
+  await tapControl(page.getByRole("radio", { name, exact: true }));
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole("tab", { name, exact: true }).tap();
+  await tapControl(page.getByRole("tab", { name, exact: true }));
 }
 
 export async function openCard(page: Page, title: string): Promise<void> {
-  await page.getByRole("button", { name: `${title}, Edited` }).tap();
+  await tapControl(page.getByRole("button", { name: `${title}, Edited` }));
   await getButton(page, "Preview").waitFor();
 }
 

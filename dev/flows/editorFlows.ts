@@ -1,13 +1,15 @@
 import {
   chooseOption,
   fillField,
+  getButton,
   getInput,
   openCard,
   openTab,
   pickFile,
   pressButton,
   setFault,
-  startCard
+  startCard,
+  tapControl
 } from "./appDriver";
 import type { Flow } from "./flow";
 import { LONGEST_MESSAGE } from "../samples/sampleText";
@@ -57,7 +59,7 @@ export const editorFlows: Record<string, Flow> = {
     await chooseOption(page, "Arrange");
     await visitState("editor-decor-no-stickers", "Add a sticker first");
     await chooseOption(page, "Stickers");
-    await page.getByRole("switch", { name: "Safe margin" }).tap();
+    await tapControl(page.getByRole("switch", { name: "Safe margin" }));
     await pressButton(page, "Add Balloon sticker");
     await chooseOption(page, "Love");
     await pressButton(page, "Add Heart sticker");
@@ -65,12 +67,20 @@ export const editorFlows: Record<string, Flow> = {
     await chooseOption(page, "Arrange");
     await pressButton(page, "Rotate right");
     await visitState("editor-decor-arrange", "Saved");
-    await page.getByRole("switch", { name: "Safe margin" }).tap();
+    await tapControl(page.getByRole("switch", { name: "Safe margin" }));
     await chooseOption(page, "Frames");
-    await page.getByRole("radiogroup", { name: "Frame" }).getByRole("radio").nth(2).tap();
+    await tapControl(page.getByRole("radiogroup", { name: "Frame" }).getByRole("radio").nth(2));
     await visitState("editor-decor-frames", "Saved");
     await pressButton(page, "Preview");
     await visitState("preview-margin-warning", "outside the safe margin");
+  },
+
+  async "editor sticker limit"(page, visitState) {
+    await page.goto("/");
+    await startCard(page, /^Blank/);
+    await openTab(page, "Decor");
+    await getButton(page, "Add Balloon sticker").click({ clickCount: 51 });
+    await visitState("editor-sticker-limit", "up to 50 stickers");
   },
 
   async "editor event and photo"(page, visitState) {
@@ -80,6 +90,9 @@ export const editorFlows: Record<string, Flow> = {
     await visitState("editor-event", "When and where");
     await pressButton(page, /^Change date/);
     await visitState("editor-event-date", "Event date");
+    await pressButton(page, "Close");
+    await pressButton(page, /^Change time/);
+    await visitState("editor-event-time", "Event time");
     await pressButton(page, "Close");
     await openTab(page, "Photo");
     await visitState("editor-photo-empty", "Add photo");

@@ -4,7 +4,8 @@ import {
   getInput,
   openTab,
   pressButton,
-  setFault
+  setFault,
+  tapControl
 } from "./appDriver";
 import type { Flow } from "./flow";
 
@@ -52,7 +53,7 @@ export const libraryFlows: Record<string, Flow> = {
     await pressButton(page, "Menu");
     await visitState("library-menu", "Select cards");
     await pressButton(page, "Select cards");
-    await page.getByRole("checkbox").first().tap();
+    await tapControl(page.getByRole("checkbox").first());
     await visitState("library-selection", "1 selected");
     await pressButton(page, "Move to Trash");
     await visitState("library-undo-toast", "moved to Trash");

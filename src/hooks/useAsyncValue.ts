@@ -2,7 +2,9 @@ import { useCallback, useEffect, useState } from "react";
 
 import type { AsyncState, AsyncValue } from "../types/controls";
 
-/** Calls `loadValue` whenever its identity changes. The previous value stays until the next arrives. */
+/**
+ * Calls `loadValue` whenever its identity changes. The previous value stays until the next arrives.
+ */
 export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValue<Value> {
   const [state, setState] = useState<AsyncState<Value>>({ status: "loading" });
   const [reloadCount, setReloadCount] = useState(0);

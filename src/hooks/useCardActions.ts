@@ -12,14 +12,15 @@ import type { Template } from "../types/catalog";
 export type CardActions = {
   createCard: (template: Template, onCreated: (cardId: string) => void) => void;
   duplicateCard: (card: Card) => void;
-  renameCard: (card: Card, title: string) => void;
+  /** Rejects on failure, so that the caller can keep the typed title. */
+  renameCard: (card: Card, title: string) => Promise<void>;
   trashCards: (cardIds: string[]) => void;
   restoreCard: (card: Card) => void;
   emptyTrash: (onSettled: () => void) => void;
   isBusy: boolean;
 };
 
-/** The library's write operations. Each reports its outcome or failure through `toast`. */
+/** The library's write operations, which report outcomes and failures through `toast`. */
 export function useCardActions(toast: ToastController): CardActions {
   const adapters = useAdapters();
   const repository = useRepository();
@@ -44,9 +45,7 @@ export function useCardActions(toast: ToastController): CardActions {
       }),
 
     renameCard: (card, title) =>
-      runTask(() =>
-        repository.saveCards([{ ...card, title, updatedAt: new Date().toISOString() }])
-      ),
+      repository.saveCards([{ ...card, title, updatedAt: new Date().toISOString() }]),
 
     trashCards: (cardIds) =>
       runTask(async () => {

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useLayoutEffect, useReducer, useState } from "react";
-import { AppState } from "react-native";
 
 import { useAdapters } from "./useAdapters";
+import { useAppStateChange } from "./useAppStateChange";
 import { useRepository } from "./useRepository";
 import { createAutosaver, type SaveStatus } from "../services/editor/autosaver";
 import {
@@ -49,16 +49,14 @@ export function useEditSession(storedCard: Card): CardEditor {
   // A layout effect runs before any later event, so an immediate flush sees this card.
   useLayoutEffect(() => autosaver.scheduleSave(card), [autosaver, card]);
 
+  useAppStateChange(() => void autosaver.flush());
+
   useEffect(() => {
     async function closeSession(): Promise<void> {
       await autosaver.flush();
       await cleanUpLibrary(repository, adapters);
     }
-    const subscription = AppState.addEventListener("change", () => void autosaver.flush());
-    return () => {
-      subscription.remove();
-      void closeSession();
-    };
+    return () => void closeSession();
   }, [autosaver, repository, adapters]);
 
   const applyEdit = useCallback((edit: CardEdit) => dispatch({ type: "edit", edit }), []);

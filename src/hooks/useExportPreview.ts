@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
 import { useDeviceLocale } from "./useDeviceLocale";
+import { useIsPhotoMissing } from "./useIsPhotoMissing";
 import { findExportWarnings, type ExportWarning } from "../services/export/findExportWarnings";
 import {
   buildExportPage,
@@ -25,6 +26,11 @@ export type ExportPreview = {
   page: PrintPage<Scene>;
 };
 
+const MISSING_PHOTO_WARNING: ExportWarning = {
+  title: "The photo is missing from this phone",
+  detail: "Go back to replace or remove it."
+};
+
 /** Holds the export options, which apply to this visit only and never change the card. */
 export function useExportPreview({ card, photo }: CardWithPhoto): ExportPreview {
   const locale = useDeviceLocale();
@@ -47,6 +53,8 @@ export function useExportPreview({ card, photo }: CardWithPhoto): ExportPreview 
   const deferredRequest = useDeferredValue(request);
   const warnings = useMemo(() => findExportWarnings(deferredRequest), [deferredRequest]);
 
+  const isPhotoMissing = useIsPhotoMissing(photo);
+
   const page = useMemo(
     () => buildExportPage(request, plannedFiles[fileIndex]?.recipients ?? []),
     [request, plannedFiles, fileIndex]
@@ -60,5 +68,13 @@ export function useExportPreview({ card, photo }: CardWithPhoto): ExportPreview 
     }
   }
 
-  return { request, updateOptions, warnings, plannedFiles, fileIndex, setFileIndex, page };
+  return {
+    request,
+    updateOptions,
+    warnings: isPhotoMissing ? [MISSING_PHOTO_WARNING, ...warnings] : warnings,
+    plannedFiles,
+    fileIndex,
+    setFileIndex,
+    page
+  };
 }

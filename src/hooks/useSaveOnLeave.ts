@@ -3,7 +3,9 @@ import { useState } from "react";
 
 export type BlockedLeave = { leaveAnyway: () => void; keepEditing: () => void };
 
-/** Saves before the screen is removed. Returns the user's choices while a failed save blocks that. */
+/**
+ * Saves before the screen is removed. Returns the user's choices while a failed save blocks that.
+ */
 export function useSaveOnLeave(flushAutosave: () => Promise<boolean>): BlockedLeave | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

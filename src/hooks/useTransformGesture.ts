@@ -26,7 +26,7 @@ export type TransformGesture = {
 
 /**
  * Drags, scales and rotates a sticker or the photo on the UI thread. Pan, pinch and rotation
- * overlap; React hears of them once, through `onCommit`, when the last one ends.
+ * overlap; `onCommit` is called once, when the last one ends.
  */
 export function useTransformGesture(
   model: CanvasModel,
@@ -40,7 +40,7 @@ export function useTransformGesture(
   const draft = useSharedValue<DraftTransform | null>(null);
   const guides = useSharedValue(NO_GUIDES);
 
-  // The draft outlives the gesture until the committed card arrives, so nothing jumps back.
+  // The draft is cleared only when the committed card arrives, so no stale transform renders.
   useEffect(() => draft.set(null), [draft, model]);
 
   function handleStart({ numberOfPointers }: { numberOfPointers: number }): void {

@@ -19,6 +19,7 @@ import { useBackupExport } from "../hooks/useBackupExport";
 import { useBackupRestore } from "../hooks/useBackupRestore";
 import { useLastBackup } from "../hooks/useLastBackup";
 import { useLibraryCounts } from "../hooks/useLibraryCounts";
+import { useSwipeBack } from "../hooks/useSwipeBack";
 import { useToast } from "../hooks/useToast";
 import type { RouteProps } from "../types/navigation";
 
@@ -28,6 +29,7 @@ export function BackupScreen({ navigation }: RouteProps<"Backup">): ReactNode {
   const lastBackup = useLastBackup(toast.showStorageError);
   const { state: exportState, startBackup, closeBackup } = useBackupExport(toast);
   const restore = useBackupRestore(toast);
+  useSwipeBack(exportState === null && restore.state === null);
 
   const goBack = (): void => navigation.goBack();
   if (counts.status !== "ready") {

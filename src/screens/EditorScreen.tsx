@@ -3,6 +3,7 @@ import { Keyboard } from "react-native";
 
 import { CardStage } from "../components/controls/CardStage";
 import { PendingScreen } from "../components/controls/PendingScreen";
+import { ProgressSheet } from "../components/controls/ProgressSheet";
 import { Screen } from "../components/controls/Screen";
 import { EditorCanvas } from "../components/editor/canvas/EditorCanvas";
 import { EditorNotice } from "../components/editor/EditorNotice";
@@ -55,14 +56,23 @@ function LoadedEditor({ stored, onBack, onPreview }: LoadedEditorProps): ReactNo
     }
   }
 
-  const overlay = blockedLeave ? (
-    <UnsavedChangesSheet {...blockedLeave} />
-  ) : (
-    sheetName && <EditorSheet name={sheetName} editor={editor} onClose={() => setSheetName(null)} />
-  );
+  function renderOverlay(): ReactNode {
+    // Leaving or previewing during an import would miss the photo.
+    if (cardPhoto.isImporting) {
+      return <ProgressSheet title="Adding your photo" />;
+    }
+    if (blockedLeave) {
+      return <UnsavedChangesSheet {...blockedLeave} />;
+    }
+    return (
+      sheetName && (
+        <EditorSheet name={sheetName} editor={editor} onClose={() => setSheetName(null)} />
+      )
+    );
+  }
 
   return (
-    <Screen overlay={overlay} toast={toast}>
+    <Screen overlay={renderOverlay()} toast={toast}>
       <EditorTopBar
         editor={editor}
         onBack={onBack}
@@ -116,7 +126,7 @@ export function EditorScreen({ navigation, route }: RouteProps<"Editor">): React
       key={stored.value.card.id}
       stored={stored.value}
       onBack={goBack}
-      onPreview={() => navigation.navigate("Preview", route.params)}
+      onPreview={() => navigation.isFocused() && navigation.navigate("Preview", route.params)}
     />
   );
 }

@@ -15,6 +15,7 @@ import { useCardExport } from "../hooks/useCardExport";
 import { useExportPreview } from "../hooks/useExportPreview";
 import { useSafeMargin } from "../hooks/useSafeMargin";
 import { useStoredCard } from "../hooks/useStoredCard";
+import { useSwipeBack } from "../hooks/useSwipeBack";
 import { useToast } from "../hooks/useToast";
 import type { CardWithPhoto } from "../types/card";
 import type { RouteProps } from "../types/navigation";
@@ -32,6 +33,7 @@ function LoadedPreview({
   const { request, plannedFiles, fileIndex } = preview;
   const cardExport = useCardExport(request);
   const [isChoosingLayout, setIsChoosingLayout] = useState(false);
+  useSwipeBack(cardExport.state === null);
 
   const overlay = isChoosingLayout ? (
     <PrintLayoutSheet

@@ -81,6 +81,7 @@ export function TrashScreen({ navigation }: RouteProps<"Trash">): ReactNode {
             <ScreenTitle title="Trash" subtitle="Cards stay here until you empty it." />
           }
           onEndReached={list.loadMore}
+          onEndReachedThreshold={1}
           windowSize={3}
           contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.lg }]}
         />

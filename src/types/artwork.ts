@@ -36,7 +36,9 @@ export type ArtColors = {
   petal: ColorRamp;
   /** Whichever of `petal` and `gold` is nearer to red, for hearts, cheeks and berries. */
   red: ColorRamp;
-  /** A golden yellow, for the sun, the moon, flames and bread. It is `gold` unless that is coral. */
+  /**
+   * A golden yellow, for the sun, the moon, flames and bread. It is `gold` unless that is coral.
+   */
   amber: ColorRamp;
   /** A clear yellow in every palette, for lemons, bees and champagne. */
   yellow: ColorRamp;

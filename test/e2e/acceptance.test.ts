@@ -26,7 +26,8 @@ import {
   openTab,
   pickFile,
   pressButton,
-  startCard
+  startCard,
+  tapControl
 } from "../../dev/flows/appDriver";
 import { LONGEST_MESSAGE } from "../../dev/samples/sampleText";
 
@@ -87,7 +88,7 @@ test("4. undo and redo cover a palette change until the Editor closes", async ({
   await expect(getCard(page)).toHaveCSS("background-color", "rgb(23, 34, 63)");
 
   await pressButton(page, "Back");
-  await getCardTiles(page).tap();
+  await tapControl(getCardTiles(page));
   await expect(getButton(page, "Undo")).toBeDisabled();
 });
 

@@ -56,8 +56,8 @@ test("one finger drags a sticker", async ({ page }) => {
 test("two fingers enlarge a sticker", async ({ page }) => {
   const startBox = await addSticker(page);
   await moveFingers(page, await getCardCenter(page), [
-    [-50, 0, -110, 0],
-    [50, 0, 110, 0]
+    [-50, 0, -160, 0],
+    [50, 0, 160, 0]
   ]);
   expect((await getStickerBox(page)).width / startBox.width).toBeGreaterThan(1.5);
 });

@@ -7,7 +7,8 @@ for (const cardCount of [100, 1000]) {
     page
   }) => {
     await page.goto(`/?samples=${cardCount}&stall=capture`);
-    await getCardTiles(page).first().hover();
+    // Chromium binds a wheel gesture to the element that can scroll when the gesture starts.
+    await getCardTiles(page).nth(7).hover();
     const tileCounts = [];
 
     await expect(async () => {

@@ -3,7 +3,9 @@ import { loadSqlJsDatabase, wrapSqlJsDatabase } from "../../dev/adapters/sqlJsDa
 
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|CREATE|COMMIT)/;
 
-/** A map of paths to bytes and a real in-memory SQLite database, whose writes can be made to fail. */
+/**
+ * A map of paths to bytes and a real in-memory SQLite database, whose writes can be made to fail.
+ */
 export class FakeDisk {
   files = new Map();
   statements = [];
@@ -21,7 +23,9 @@ export class FakeDisk {
     persistFile: async (_path, bytes) => this.#recordWrite({ needsSpace: bytes !== null })
   });
 
-  /** Lets `writeCount` more writes succeed, then fails all others, as if the app had been killed. */
+  /**
+   * Lets `writeCount` more writes succeed, then fails all others, as if the app had been killed.
+   */
   failAfterWrites(writeCount) {
     this.#remainingWriteCount = writeCount;
   }

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
+import { ScreenStackItem } from "react-native-screens";
 
 import { createTestCard, createTestPhoto, createTestPlacement } from "../support/testCards";
 import { pressControl, readAutosavedCard, renderEditor, settleApp } from "./support/renderApp";
@@ -153,4 +154,16 @@ it.each([
   const library = await renderSelectedSticker();
   await pressControl(label);
   expect(await readPlacement(library)).toEqual(createTestPlacement(expectedChange));
+});
+
+it("opens the heading when a card without text is tapped", async () => {
+  await renderEditor(createTestCard());
+  await pressControl("Style", "tab");
+  await fireGesture("Tap", CARD_CENTER);
+  expect(screen.getByRole("radio", { name: "Heading" })).toBeChecked();
+});
+
+it("disables swipe-back on the Editor", async () => {
+  await renderStickerCard();
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled).toBe(false);
 });

@@ -67,3 +67,17 @@ it("reopens the card with the photo that was picked while Android destroyed the 
 
   expect(screen.getByRole("img", { name: /^Card with a photo/ })).toBeOnTheScreen();
 });
+
+it("deletes a removed photo's file when the Editor closes", async () => {
+  const library = await renderPhotoTab();
+  await pressControl("Remove photo");
+  await pressControl("Back");
+  expect(library.disk.listPaths("documents")).toEqual([]);
+});
+
+it("offers no way out of the Editor while a photo is imported", async () => {
+  const library = await renderPhotoTab();
+  library.adapters.photoPicker.pickPhoto = () => new Promise(jest.fn());
+  await pressControl("Replace photo");
+  expect(screen.queryAllByRole("button", { name: /^(Back|Preview)$/ })).toEqual([]);
+});

@@ -81,14 +81,13 @@ it("keeps a valid recipient list when its sheet is closed without Done", async (
   expect((await readAutosavedCard(library)).additionalRecipients).toEqual(["Al", "Jo"]);
 });
 
-it.each([
-  ["date", "eventDate"],
-  ["time", "eventTime"],
-  ["location", "eventLocation"]
-])("clears only the event %s", async (name, field) => {
-  const event = { eventDate: "2027-03-14", eventTime: "18:00", eventLocation: "Park" };
-  const library = await renderEditor(createTestCard(event));
-  await pressControl("Event", "tab");
-  await pressControl(`Clear ${name}`);
-  expect(await readAutosavedCard(library)).toMatchObject({ ...event, [field]: null });
+it("keeps the undo history through Preview", async () => {
+  await renderEditor(createTestCard({ heading: "Before" }));
+  await typeText("Heading", "After");
+  await pressControl("Preview");
+  await pressControl("Back");
+
+  await pressControl("Undo");
+
+  expect(screen.getByDisplayValue("Before")).toBeOnTheScreen();
 });

@@ -1,9 +1,16 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { PixelRatio } from "react-native";
 
 import { createTestCard } from "../support/testCards";
 import { createTestLibrary } from "../support/testLibrary";
-import { pressControl, renderApp, renderEditor, settleApp, typeText } from "./support/renderApp";
+import {
+  firePress,
+  pressControl,
+  renderApp,
+  renderEditor,
+  settleApp,
+  typeText
+} from "./support/renderApp";
 
 async function renderPreview(cardOverrides) {
   const library = await renderEditor(createTestCard(cardOverrides));
@@ -57,8 +64,8 @@ it("exports once for a double tap", async () => {
   const exportButton = screen.getByRole("button", { name: "Export" });
 
   act(() => {
-    fireEvent.press(exportButton);
-    fireEvent.press(exportButton);
+    firePress(exportButton);
+    firePress(exportButton);
   });
   await settleApp();
 
@@ -96,4 +103,18 @@ it("leaves the card's size unchanged when Preview's size changes", async () => {
   await pressControl("A4", "radio");
   await pressControl("Export");
   expect((await library.repository.getCard("card-1")).card.sizeKey).toBe("square");
+});
+
+it("opens the exported file in another app", async () => {
+  const library = await renderPreview();
+  await pressControl("Export");
+  await pressControl("Open in…");
+  expect(library.calls).toMatchObject([{ action: "openFile" }]);
+});
+
+it("stops a batch and leaves no file when Cancel is pressed", async () => {
+  const library = await renderPreview({ additionalRecipients: Array(100).fill("Jo") });
+  await pressControl("Export 100 files");
+  await pressControl("Cancel");
+  expect(library.disk.listPaths("cache/temporary")).toEqual([]);
 });

@@ -3,7 +3,14 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { CardCanvas } from "../../src/components/canvas/CardCanvas";
 import { createTestCard, createTestCards } from "../support/testCards";
 import { createTestLibrary, listStoredCards } from "../support/testLibrary";
-import { pressControl, renderApp, renderEditor, settleApp, typeText } from "./support/renderApp";
+import {
+  firePress,
+  pressControl,
+  renderApp,
+  renderEditor,
+  settleApp,
+  typeText
+} from "./support/renderApp";
 
 async function renderLibrary(cardCount) {
   const library = await createTestLibrary(createTestCards(cardCount));
@@ -93,8 +100,8 @@ it("creates one card for a double tap on a design", async () => {
   const tile = screen.getByRole("button", { name: /^Blank/ });
 
   act(() => {
-    fireEvent.press(tile);
-    fireEvent.press(tile);
+    firePress(tile);
+    firePress(tile);
   });
   await settleApp();
 

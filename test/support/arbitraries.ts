@@ -5,7 +5,7 @@ import { frames } from "../../src/data/frames";
 import { sizeKeys } from "../../src/data/outputSizes";
 import { palettes } from "../../src/data/palettes";
 import { typeStyles } from "../../src/data/typeStyles";
-import { limitTextInput } from "../../src/services/text/limitTextInput";
+import { removeBrokenCharacters } from "../../src/services/text/removeBrokenCharacters";
 
 export const PROPERTY_SEED = 20270108;
 
@@ -22,7 +22,7 @@ export function createNumberArbitrary(min, max) {
 export function createTextArbitrary(maxLength) {
   return fc
     .string({ unit: "binary", maxLength })
-    .map((text) => limitTextInput("", text, maxLength));
+    .map((text) => removeBrokenCharacters(text.slice(0, maxLength)));
 }
 
 export const timestampArbitrary = fc

@@ -2,7 +2,9 @@ import { strToU8, zipSync } from "fflate";
 
 import { createFakeJpeg } from "../fakes/fakeImages";
 
-/** A card with only the documented fields, written out so that it does not depend on the app's code. */
+/**
+ * A card with only the documented fields, written out so that it does not depend on the app's code.
+ */
 const DOCUMENTED_CARD = {
   id: "a",
   title: "For Zoë",

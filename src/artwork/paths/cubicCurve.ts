@@ -72,7 +72,9 @@ export function createSwagCurve(start: Point, end: Point, sag: number): CubicCur
   return [start, getControlPoint(1 / 3), getControlPoint(2 / 3), end];
 }
 
-/** Returns the placement at the midpoint of each of `count` equal parameter intervals of `curve`. */
+/**
+ * Returns the placement at the midpoint of each of `count` equal parameter intervals of `curve`.
+ */
 export function createCurvePlacements(curve: CubicCurve, count: number): CurvePlacement[] {
   return Array.from({ length: count }, (_, index) =>
     getCurvePlacement(curve, (index + 0.5) / count)

@@ -40,7 +40,7 @@ export function BackupReadySheet({
     </>
   );
   return (
-    <Sheet title="Your backup is ready" onClose={onClose} footer={footer}>
+    <Sheet title="Your backup is ready" onClose={onClose} ignoresScrimPress footer={footer}>
       <SummaryRow
         icon="archive-outline"
         title={getFileName(file.path)}

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { InputBox, type InputBoxProps } from "./InputBox";
 import { ThemedText } from "./ThemedText";
-import { limitTextInput } from "../../services/text/limitTextInput";
+import { removeBrokenCharacters } from "../../services/text/removeBrokenCharacters";
 import { splitLines } from "../../services/text/splitLines";
+import { truncateText } from "../../services/text/truncateText";
 import { spacing } from "../../theme/theme";
 
 type LimitedInputProps = InputBoxProps & {
@@ -17,37 +18,34 @@ type LimitedInputProps = InputBoxProps & {
   trailingAction?: ReactNode;
 };
 
-/** An input with a counter. The native `maxLength` is not used because it can split an emoji. */
+/** An input with a counter, which says so when `maxLength` is reached. */
 export function LimitedInput({
-  maxLength,
   onChangeText,
   leadingAction,
   trailingAction,
   ...inputProps
 }: LimitedInputProps): ReactNode {
-  const [truncatedValue, setTruncatedValue] = useState<string | null>(null);
-  const { value, multiline } = inputProps;
-  const wasInputRefused = value === truncatedValue;
+  const { value, maxLength, multiline } = inputProps;
+  const isFull = value.length >= maxLength;
 
-  function handleChangeText(enteredText: string): void {
-    const text = splitLines(enteredText).join(multiline ? "\n" : " ");
-    const limitedText = limitTextInput(value, text, maxLength);
-    setTruncatedValue(text.length > maxLength ? limitedText : null);
-    onChangeText(limitedText);
+  function handleChangeText(text: string): void {
+    onChangeText(
+      removeBrokenCharacters(truncateText(splitLines(text).join(multiline ? "\n" : " "), maxLength))
+    );
   }
 
   return (
     <>
-      <InputBox {...inputProps} hasError={wasInputRefused} onChangeText={handleChangeText} />
+      <InputBox {...inputProps} onChangeText={handleChangeText} />
       <View style={styles.footer}>
         {leadingAction}
         <ThemedText
           variant="caption"
-          color={wasInputRefused ? "error" : "textSecondary"}
+          color={isFull ? "error" : "textSecondary"}
           isCompact
           style={styles.counter}
         >
-          {wasInputRefused ? `Limit is ${maxLength}` : `${value.length} / ${maxLength}`}
+          {isFull ? `Limit is ${maxLength}` : `${value.length} / ${maxLength}`}
         </ThemedText>
         {trailingAction}
       </View>

@@ -10,9 +10,9 @@ import type { Progress } from "../../types/export";
 
 type ProgressSheetProps = {
   title: string;
-  progress: Progress | null;
+  progress?: Progress | null;
   /** The plural noun for what `progress` counts. */
-  unit: string;
+  unit?: string;
   onCancel?: () => void;
 };
 

@@ -12,7 +12,9 @@ type ScreenProps = PropsWithChildren<{
   toast?: ToastController;
 }>;
 
-/** Applies the top and side insets. Content applies the bottom inset, so that lists scroll under it. */
+/**
+ * Applies the top and side insets. Content applies the bottom inset, so that lists scroll under it.
+ */
 export function Screen({ overlay, toast, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (

@@ -7,6 +7,7 @@ import { BottomPanel } from "./BottomPanel";
 import { IconButton } from "./IconButton";
 import { ThemedText } from "./ThemedText";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useGuardedPress } from "../../hooks/useGuardedPress";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { colors, contentColumn, MOTION_DURATION_MS, sizes, spacing } from "../../theme/theme";
 
@@ -24,6 +25,8 @@ type SheetProps = PropsWithChildren<{
   list?: ReactNode;
   /** Keeps `toolbar` in one position while the content changes length. */
   hasFixedHeight?: boolean;
+  /** For a result that is slow to make again. */
+  ignoresScrimPress?: boolean;
 }>;
 
 /**
@@ -38,9 +41,11 @@ export function Sheet({
   footer,
   list,
   hasFixedHeight,
+  ignoresScrimPress,
   children
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const handleScrimPress = useGuardedPress(ignoresScrimPress ? undefined : onClose);
   useHardwareBack(true, () => onClose?.());
   useAnnouncement(title);
 
@@ -49,7 +54,7 @@ export function Sheet({
       <Pressable
         aria-hidden
         accessible={false}
-        onPress={onClose}
+        onPress={handleScrimPress}
         style={[styles.dismissArea, { minHeight: insets.top + spacing.lg }]}
       />
       <Animated.View

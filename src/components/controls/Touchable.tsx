@@ -7,6 +7,7 @@ import {
   type ViewStyle
 } from "react-native";
 
+import { useGuardedPress } from "../../hooks/useGuardedPress";
 import { sizes } from "../../theme/theme";
 
 export type TouchableProps = Omit<PressableProps, "style" | "children" | "aria-label"> & {
@@ -21,12 +22,15 @@ export function Touchable({
   label,
   role = "button",
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactNode {
+  const handlePress = useGuardedPress(onPress);
   return (
     <Pressable
       role={role}
       aria-label={label}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

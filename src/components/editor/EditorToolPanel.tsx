@@ -15,7 +15,10 @@ type EditorToolPanelProps = PropsWithChildren<{
   onSelectTab: (tab: EditorTab) => void;
 }>;
 
-/** Every tab has the same height, so the card stays put. Above the keyboard it is as short as it can be. */
+/**
+ * Every tab has the same height, so the card keeps its position. With the keyboard open, the panel
+ * fits its content.
+ */
 export function EditorToolPanel({
   activeTab,
   onSelectTab,

@@ -1,16 +1,19 @@
 import { useState, type ReactNode } from "react";
 
 import { MAX_TEXT_LENGTHS } from "../../data/cardRules";
+import { STORAGE_ERROR_MESSAGE } from "../../data/userMessages";
+import { useExclusiveTask } from "../../hooks/useExclusiveTask";
 import { Button } from "../controls/Button";
 import { ConfirmationSheet } from "../controls/ConfirmationSheet";
 import { LabeledSection } from "../controls/LabeledSection";
 import { LimitedInput } from "../controls/LimitedInput";
+import { Notice } from "../controls/Notice";
 import { Sheet } from "../controls/Sheet";
 import { ThemedText } from "../controls/ThemedText";
 
 type RenameSheetProps = {
   currentTitle: string;
-  onRename: (title: string) => void;
+  onRename: (title: string) => void | Promise<void>;
   onClose: () => void;
 };
 
@@ -19,14 +22,19 @@ export function RenameSheet({ currentTitle, onRename, onClose }: RenameSheetProp
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const title = text.trim();
 
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { runTask } = useExclusiveTask(() => setHasSaveFailed(true));
+
   function saveTitle(): void {
     if (title === "") {
       return;
     }
-    if (title !== currentTitle) {
-      onRename(title);
-    }
-    onClose();
+    runTask(async () => {
+      if (title !== currentTitle) {
+        await onRename(title);
+      }
+      onClose();
+    });
   }
 
   if (isConfirmingDiscard) {
@@ -67,6 +75,7 @@ export function RenameSheet({ currentTitle, onRename, onClose }: RenameSheetProp
           leadingAction={hint}
         />
       </LabeledSection>
+      {hasSaveFailed && <Notice tone="error" title={STORAGE_ERROR_MESSAGE} />}
     </Sheet>
   );
 }

@@ -43,6 +43,7 @@ export function TileGrid<Item>({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
+      onEndReachedThreshold={1}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       windowSize={2}

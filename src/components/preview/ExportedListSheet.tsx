@@ -64,6 +64,7 @@ export function ExportedListSheet({
     <Sheet
       title={`${files.length} files are ready`}
       onClose={onClose}
+      ignoresScrimPress
       footer={footer}
       list={<SheetList items={files} renderRow={renderFile} />}
     />

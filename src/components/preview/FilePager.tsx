@@ -2,15 +2,23 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ExportPreview } from "../../hooks/useExportPreview";
+import { getCutOffFields } from "../../services/layout/getCutOffFields";
 import { contentColumn, spacing } from "../../theme/theme";
 import { IconButton } from "../controls/IconButton";
 import { ThemedText } from "../controls/ThemedText";
 
 export function FilePager({
+  page,
   plannedFiles,
   fileIndex,
   setFileIndex
-}: Pick<ExportPreview, "plannedFiles" | "fileIndex" | "setFileIndex">): ReactNode {
+}: Pick<ExportPreview, "page" | "plannedFiles" | "fileIndex" | "setFileIndex">): ReactNode {
+  const isCutOff = page.placements.some(({ content }) => getCutOffFields(content).length > 0);
+  const labels = [
+    `${fileIndex + 1} of ${plannedFiles.length}`,
+    ...(isCutOff ? ["Cut off"] : []),
+    ...(plannedFiles[fileIndex]?.recipients ?? [])
+  ];
   return (
     <View style={styles.pager}>
       <IconButton
@@ -21,13 +29,14 @@ export function FilePager({
       />
       <ThemedText
         variant="label"
+        color={isCutOff ? "error" : "textPrimary"}
         isCentered
         isCompact
         numberOfLines={1}
         aria-live="polite"
         style={styles.position}
       >
-        {fileIndex + 1} of {plannedFiles.length} · {plannedFiles[fileIndex]?.recipients.join(" · ")}
+        {labels.join(" · ")}
       </ThemedText>
       <IconButton
         label="Next"

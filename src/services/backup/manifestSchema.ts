@@ -18,10 +18,10 @@ import { sizeKeys } from "../../data/outputSizes";
 import { palettes } from "../../data/palettes";
 import { stickers } from "../../data/stickers";
 import { typeStyles } from "../../data/typeStyles";
-import { removeUnstorableCharacters } from "../text/limitTextInput";
+import { removeBrokenCharacters } from "../text/removeBrokenCharacters";
 
 function createTextSchema(maxLength: number): v.GenericSchema<string> {
-  return v.pipe(v.string(), v.maxLength(maxLength), v.transform(removeUnstorableCharacters));
+  return v.pipe(v.string(), v.maxLength(maxLength), v.transform(removeBrokenCharacters));
 }
 
 /** `entryLabel` is the user's word for an entry of `catalog`. */

@@ -151,7 +151,7 @@ describe.each([
   });
 });
 
-it("does not blame the backup for a lack of free space", async () => {
+it("rejects with a storage error when free space is insufficient", async () => {
   const library = await createTestLibrary();
   vi.spyOn(library.adapters.fileStore, "getAvailableBytes").mockResolvedValue(10);
   await expect(stageBackupBytes(library, createTestArchive())).rejects.not.toBeInstanceOf(

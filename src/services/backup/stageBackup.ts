@@ -78,7 +78,8 @@ async function stagePhoto(
 
 /**
  * Validates the archive and extracts its photos. `archivePath` is a temporary copy, which is always
- * deleted. Rejects with `InvalidBackupError` for bad contents; any other error is a storage failure.
+ * deleted. Rejects with `InvalidBackupError` for bad contents; any other error is a storage
+ * failure.
  */
 export async function stageBackup(
   archivePath: FilePath,

@@ -18,7 +18,9 @@ type AutosaverOptions = {
   onStatusChange: (status: SaveStatus) => void;
 };
 
-/** Debounces and serializes saves. After a failure the card stays unsaved until a flush succeeds. */
+/**
+ * Debounces and serializes saves. After a failure the card stays unsaved until a flush succeeds.
+ */
 export function createAutosaver({
   storedCard,
   saveCard,

@@ -10,7 +10,10 @@ import { getStickerBounds } from "../layout/stickerGeometry";
 
 const GRID_STEP_COUNT = 10;
 
-/** The cost per square card unit that a sticker covers. Text slots attract it: they hold no artwork. */
+/**
+ * The cost per square card unit that a sticker covers. It is negative for text slots, which hold no
+ * artwork.
+ */
 const OVERLAP_WEIGHTS = { textLine: 200, sticker: 50, photo: 2, textSlot: -1 };
 
 /** Returns the normalized center, inside the safe area, where a new sticker covers the least. */

@@ -114,6 +114,13 @@ export function findTapSelection(
   if (findTouchedPhoto(model, point)) {
     return { kind: "photo" };
   }
+  if (
+    textBlocks.length === 0 &&
+    model.selectedSticker === null &&
+    containsPoint({ x: 0, y: 0, ...model.cardSize }, point)
+  ) {
+    return { kind: "text", field: "heading" };
+  }
   const block =
     textBlocks.find(({ bounds }) => containsPoint(bounds, point)) ??
     textBlocks.find(({ bounds }) =>

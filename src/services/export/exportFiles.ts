@@ -27,7 +27,9 @@ type ExportContext = {
 export const PRINT_DPI = 300;
 const MIN_PDF_CAPTURE_WIDTH_PX = 2480;
 
-/** Over 300 dpi for a quarter sheet. Four full-size captures could exceed Android's data URL limit. */
+/**
+ * Over 300 dpi for a quarter sheet. Four full-size captures could exceed Android's data URL limit.
+ */
 const QUARTER_SHEET_CAPTURE_WIDTH_PX = 1500;
 
 function getPdfCaptureWidth(scene: Scene, page: PrintPage<Scene>): number {

@@ -67,3 +67,21 @@ it.each([
     )
   ).toHaveLength(warningCount);
 });
+
+it("names the person whose longer name reaches under a sticker", () => {
+  const warnings = findWarnings({
+    recipient: "Jo",
+    additionalRecipients: ["Great-Aunt Wilhelmina"],
+    stickers: [createTestPlacement({ x: 0.75 })]
+  });
+  expect(warnings).toEqual([
+    {
+      title: "A sticker covers some text",
+      detail: expect.stringContaining("“Great-Aunt Wilhelmina”")
+    }
+  ]);
+});
+
+it("accepts a sticker that covers text in the Editor too", () => {
+  expect(findWarnings({ recipient: "Jo", stickers: [createTestPlacement()] })).toEqual([]);
+});

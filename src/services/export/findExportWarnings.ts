@@ -1,9 +1,11 @@
 import { uniq } from "es-toolkit/array";
 
+import { findCoveringStickers } from "./findCoveringStickers";
 import { buildExportPage, buildRecipientScenes, type ExportRequest } from "./planExport";
 import { FIELD_LABELS, TEXT_CUT_OFF_MESSAGE } from "../../data/userMessages";
 import type { PrintPlacement } from "../../types/print";
 import type { Scene } from "../../types/scene";
+import { buildCardScene } from "../layout/buildCardScene";
 import { getCutOffFields } from "../layout/getCutOffFields";
 import { getImageRect } from "../layout/photoCrop";
 import { getContentRect } from "../print/getContentRect";
@@ -17,7 +19,16 @@ type RecipientScenes = { recipient: string; scenes: Scene[] };
 
 const MIN_PHOTO_DPI = 150;
 
-function findCutOffWarning(cards: RecipientScenes[]): ExportWarning | null {
+/** Names the affected people, unless everyone is affected. */
+function describeScope(affectedCards: RecipientScenes[], cards: RecipientScenes[]): string {
+  const names = affectedCards.map(({ recipient }) => `“${recipient}”`);
+  return affectedCards.length < cards.length ? ` for ${formatNameList(names)}` : "";
+}
+
+function findCutOffWarning(
+  cards: RecipientScenes[],
+  { options }: ExportRequest
+): ExportWarning | null {
   const cutOffCards = cards.filter(({ scenes }) => scenes.flatMap(getCutOffFields).length > 0);
   if (cutOffCards.length === 0) {
     return null;
@@ -25,14 +36,29 @@ function findCutOffWarning(cards: RecipientScenes[]): ExportWarning | null {
   const fields = uniq(cutOffCards.flatMap(({ scenes }) => scenes.flatMap(getCutOffFields)));
   const subject = formatNameList(fields.map((field) => FIELD_LABELS[field]));
   const verb = fields.length === 1 ? "doesn’t" : "don’t";
-  const scope =
-    cutOffCards.length < cards.length
-      ? ` for ${cutOffCards.map(({ recipient }) => `“${recipient}”`).join(", ")}`
-      : "";
+  const hasTallerSize = options.sizeKey !== "a4" && options.sizeKey !== "a5";
+  const advice = hasTallerSize ? "Use fewer words or a taller size." : "Use fewer words.";
   return {
     title: TEXT_CUT_OFF_MESSAGE,
-    detail: `${subject} ${verb} fit${scope}. Use fewer words or a taller size.`
+    detail: `${subject} ${verb} fit${describeScope(cutOffCards, cards)}. ${advice}`
   };
+}
+
+/** Text moves with the name, size and layout. An overlap that the Editor shows is intended. */
+function findCoveredTextWarning(
+  cards: RecipientScenes[],
+  request: ExportRequest
+): ExportWarning | null {
+  const intendedStickers = findCoveringStickers(buildCardScene(request, request.locale));
+  const coveredCards = cards.filter(({ scenes }) =>
+    scenes.flatMap(findCoveringStickers).some((placement) => !intendedStickers.includes(placement))
+  );
+  return coveredCards.length > 0
+    ? {
+        title: "A sticker covers some text",
+        detail: `The words sit differently${describeScope(coveredCards, cards) || " in this size or layout"}. Go back to move it.`
+      }
+    : null;
 }
 
 function findMarginWarning(cards: RecipientScenes[]): ExportWarning | null {
@@ -77,7 +103,8 @@ export function findExportWarnings(request: ExportRequest): ExportWarning[] {
     scenes: buildRecipientScenes(request, recipient)
   }));
   return [
-    findCutOffWarning(cards),
+    findCutOffWarning(cards, request),
+    findCoveredTextWarning(cards, request),
     findMarginWarning(cards),
     findResolutionWarning(request)
   ].filter((warning) => warning !== null);

@@ -4,8 +4,8 @@ import { LineBreaker } from "linebreak";
 const LETTER = "[A-Za-zÀ-ÖØ-öø-ɏЀ-ҁḀ-ỿ]";
 
 /**
- * A word with at most one apostrophe and trailing punctuation, followed by the paragraph's end or by
- * a space and another letter. UAX #14 allows a break after it and none inside it.
+ * A word with at most one apostrophe and trailing punctuation, followed by the paragraph's end or
+ * by a space and another letter. UAX #14 allows a break after it and none inside it.
  */
 const PLAIN_WORD = new RegExp(`${LETTER}+(?:['’]${LETTER}+)?[.,:;!?]*(?: (?=${LETTER})|$)`, "y");
 

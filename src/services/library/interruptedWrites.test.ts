@@ -27,7 +27,9 @@ async function readStateAfterRelaunch({ adapters, disk }) {
   };
 }
 
-/** Interrupts `operation` at each of its writes in turn, and returns the distinct resulting states. */
+/**
+ * Interrupts `operation` at each of its writes in turn, and returns the distinct resulting states.
+ */
 async function listReachableStates(operation) {
   const states = [];
   let library;

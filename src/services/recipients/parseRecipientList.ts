@@ -1,5 +1,5 @@
 import { MAX_ADDITIONAL_RECIPIENT_COUNT, MAX_TEXT_LENGTHS } from "../../data/cardRules";
-import { removeUnstorableCharacters } from "../text/limitTextInput";
+import { removeBrokenCharacters } from "../text/removeBrokenCharacters";
 import { splitLines } from "../text/splitLines";
 import { truncateText } from "../text/truncateText";
 
@@ -18,7 +18,7 @@ const MAX_INPUT_LENGTH = 50_000;
 const EXCERPT_LENGTH = 20;
 
 function cleanLine(line: string): string {
-  const text = removeUnstorableCharacters(line)
+  const text = removeBrokenCharacters(line)
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(/\s+/g, " ")
     .trim();

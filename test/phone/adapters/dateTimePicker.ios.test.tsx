@@ -13,6 +13,6 @@ it("confirms the initial value when Done is pressed without a change", async () 
       onCancel={jest.fn()}
     />
   );
-  fireEvent.press(screen.getByRole("button", { name: "Done" }));
+  fireEvent.press(screen.getByRole("button", { name: "Done" }), { nativeEvent: {} });
   expect(onConfirm).toHaveBeenCalledWith(TEST_NOW);
 });

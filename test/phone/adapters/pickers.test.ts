@@ -4,6 +4,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { directoryPicker } from "../../../src/adapters/directoryPicker";
 import { documentPicker } from "../../../src/adapters/documentPicker";
+import { fileStore } from "../../../src/adapters/fileStore";
 import { photoPicker } from "../../../src/adapters/photoPicker";
 import { writeNativeFile } from "../support/nativeFiles";
 
@@ -39,3 +40,15 @@ it.each(["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"])(
     expect(await directoryPicker.pickDirectory()).toBeNull();
   }
 );
+
+it("moves the photo picker's copy, unchanged, to the temporary directory", async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: writeNativeFile("photo"), mimeType: "image/heic" }]
+  });
+
+  const { path } = await photoPicker.pickPhoto();
+
+  expect(path).toMatch(/^cache\/temporary\//);
+  expect(Buffer.from(await fileStore.readBytes(path)).toString()).toBe("photo");
+});

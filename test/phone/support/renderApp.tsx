@@ -10,6 +10,7 @@ const SETTLE_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 17;
 
 const notifiedViews = new WeakSet();
+let lastPressTimeStamp = 0;
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
 
@@ -49,8 +50,14 @@ export async function renderApp({ adapters }) {
   return onRender;
 }
 
+/** Presses are a second apart, so none is ignored as part of a double tap. */
+export function firePress(element) {
+  lastPressTimeStamp += 1000;
+  fireEvent.press(element, { timeStamp: lastPressTimeStamp, nativeEvent: { pageX: 0, pageY: 0 } });
+}
+
 export async function pressControl(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+  firePress(screen.getByRole(role, { name }));
   await settleApp();
 }
 

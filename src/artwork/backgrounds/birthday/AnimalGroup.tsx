@@ -28,7 +28,8 @@ export function getAnimalAreaHeight(layout: ResolvedLayout): number {
 /** `animals`, back to front, along the card's bottom edge. */
 export function AnimalGroup({ animals, colors, layout }: AnimalGroupProps): ReactNode {
   const availableHeight = getAnimalAreaHeight(layout);
-  // A taller card is no wider, so the animals grow less than the space and show more of their torsos.
+  // A taller card is no wider, so the animals grow less than the space and show more of their
+  // torsos.
   const groupScale = Math.sqrt(availableHeight / REFERENCE_HEIGHT);
   return animals.map(({ species, x, elevation, scale, isMirrored }) => (
     <PartyAnimal

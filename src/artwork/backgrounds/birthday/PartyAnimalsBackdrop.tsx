@@ -24,7 +24,9 @@ const ANIMALS_BEHIND_PHOTO: readonly ArrangedAnimal[] = [
   { species: "rabbit", x: 868, elevation: 0.59, scale: 0.8, isMirrored: true }
 ];
 
-/** The hedge, its plants and the confetti above it have their origin at the card's bottom center. */
+/**
+ * The hedge, its plants and the confetti above it have their origin at the card's bottom center.
+ */
 const HEDGE_HEIGHT = 530;
 const HEDGE_PATH =
   "M-520 2V-350C-490-410-410-410-380-360C-350-430-250-430-220-380C-190-450-70-450-40-390C0-460 110-450 140-390C180-440 270-420 290-360C330-410 410-400 430-350C460-380 500-380 520-360V2Z";

@@ -5,7 +5,9 @@ import { getTextEdges } from "../../paths/layoutBounds";
 const SILL_CLEARANCE = 66;
 const WINDOW_TOP = 66;
 
-/** Returns the window's glass: the photo slot, or else an arch that fills the area above the text. */
+/**
+ * Returns the window's glass: the photo slot, or else an arch that fills the area above the text.
+ */
 export function getWindowOpening(layout: ResolvedLayout): ResolvedPhotoSlot {
   if (layout.photoSlot) {
     return layout.photoSlot;

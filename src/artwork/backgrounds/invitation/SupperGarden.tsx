@@ -15,7 +15,9 @@ import { formatTransform } from "../../paths/placement";
 /** The card height at which the plants have scale 1. */
 const REFERENCE_HEIGHT = 1250;
 
-/** The origin is the card's bottom-left corner. Beside the text, the plant stays left of x = 128. */
+/**
+ * The origin is the card's bottom-left corner. Beside the text, the plant stays left of x = 128.
+ */
 const ROSE: ClimbingRoseShape = {
   sprigs: [
     { x: 20, y: -110, scale: 1.5, rotation: 14 },

@@ -23,7 +23,9 @@ const RIGHT_LEAVES: Placement[] = [
   { x: 6, y: -128, rotation: 56, scale: 0.8 }
 ];
 
-/** One leafy sprig per placement, 90 wide and 200 tall, rising from the origin and curving right. */
+/**
+ * One leafy sprig per placement, 90 wide and 200 tall, rising from the origin and curving right.
+ */
 export function Sprigs({ placements, ramp }: SprigsProps): ReactNode {
   return (
     <>

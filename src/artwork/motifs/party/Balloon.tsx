@@ -29,7 +29,9 @@ const SHEEN_PATH =
 const GLINT_PATH =
   "M-77-42C-72-66-54-86-32-93C-24-95-21-85-28-81C-44-73-57-59-65-39C-68-32-78-34-77-42ZM-75-24C-68-24-68-8-75-6C-83-6-83-24-75-24Z";
 
-/** A glossy balloon centered on the origin: 200 wide, from y = -112 to the knot's end at y = 145. */
+/**
+ * A glossy balloon centered on the origin: 200 wide, from y = -112 to the knot's end at y = 145.
+ */
 export function Balloon({
   placement,
   ramp,

@@ -53,7 +53,9 @@ function createMarkPlacements(rows: readonly PatternRow[], markScale: number): P
   );
 }
 
-/** Returns `pattern` in the coordinates of `Balloon`. It lies inside the outline, without a clip. */
+/**
+ * Returns `pattern` in the coordinates of `Balloon`. It lies inside the outline, without a clip.
+ */
 export function buildBalloonPatternPath(pattern: BalloonPattern): string {
   switch (pattern) {
     case "stripes":

@@ -12,7 +12,9 @@ const TILT_DEGREES = 20;
 /** Half the side of a tile, as a fraction of its grid cell. The remainder is the joint. */
 const TILE_EXTENT = 0.455;
 
-/** Projects a point of the sphere orthographically. A point on the far side moves to the outline. */
+/**
+ * Projects a point of the sphere orthographically. A point on the far side moves to the outline.
+ */
 function projectPoint(latitude: number, longitude: number): Point & { isVisible: boolean } {
   const meridian = rotateVector({ x: 1, y: 0 }, latitude);
   const parallel = rotateVector({ x: meridian.x, y: 0 }, longitude);

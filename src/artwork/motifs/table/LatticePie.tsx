@@ -21,7 +21,9 @@ const CRIMP_PATH = "M-12-82C-14-94-2-103 12-99C14-88 2-77-12-82Z";
 const CRIMP_SHINE_PATH = "M-6-87Q-3-94 5-95";
 const FILLING_AREA = { x: -80, y: -80, width: 160, height: 160 };
 
-/** A berry pie with a woven top, seen from above. It has radius 100 and is centered on the origin. */
+/**
+ * A berry pie with a woven top, seen from above. It has radius 100 and is centered on the origin.
+ */
 export function LatticePie({ placement, colors }: LatticePieProps): ReactNode {
   const crust = createCrustRamp(colors);
   const crossings = STRIP_OFFSETS.flatMap((x) => STRIP_OFFSETS.map((y) => ({ x, y }))).filter(

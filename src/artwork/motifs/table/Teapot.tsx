@@ -38,7 +38,9 @@ const PETALS: Placement[] = [
   ...[-2, -1, 0, 1, 2].map((step) => ({ x: 17 * step, y: -334, rotation: -24 * step, scale: 0.72 }))
 ];
 
-/** A floral china teapot, 625 wide and 400 tall, spout to the right. The origin is under its foot. */
+/**
+ * A floral china teapot, 625 wide and 400 tall, spout to the right. The origin is under its foot.
+ */
 export function Teapot({ placement, ramp, colors }: TeapotProps): ReactNode {
   const trimRamp = ramp === colors.accent ? colors.primary : colors.accent;
   return (

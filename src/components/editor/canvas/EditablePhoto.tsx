@@ -7,7 +7,9 @@ import { getCoverSize, getImageRect } from "../../../services/layout/photoCrop";
 import type { ScenePhoto } from "../../../types/scene";
 import { getRectStyle } from "../../canvas/getRectStyle";
 
-/** The image is decoded once, at this zoom, because a change of layout size would decode it again. */
+/**
+ * The image is decoded once, at this zoom, because a change of layout size would decode it again.
+ */
 const LAYOUT_ZOOM = 2;
 
 type EditablePhotoProps = { photo: ScenePhoto; uri: string; unitSize: number; draft: DraftValue };

@@ -1,28 +1,17 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { colors, radii, sizes, spacing } from "../../../theme/theme";
+import { colors, radii, spacing } from "../../../theme/theme";
 import { IconBadge } from "../../controls/IconBadge";
 import { ThemedText } from "../../controls/ThemedText";
 import { Touchable } from "../../controls/Touchable";
 
-export function AddPhotoTile({
-  isImporting,
-  onPress
-}: {
-  isImporting: boolean;
-  onPress: () => void;
-}): ReactNode {
-  const label = isImporting ? "Adding your photo…" : "Add photo";
+export function AddPhotoTile({ onPress }: { onPress: () => void }): ReactNode {
   return (
-    <Touchable label={label} aria-busy={isImporting} onPress={onPress} style={styles.tile}>
-      {isImporting ? (
-        <ActivityIndicator aria-hidden color={colors.focus} style={styles.spinner} />
-      ) : (
-        <IconBadge name="add" />
-      )}
+    <Touchable label="Add photo" onPress={onPress} style={styles.tile}>
+      <IconBadge name="add" />
       <ThemedText variant="heading" isCentered>
-        {label}
+        Add photo
       </ThemedText>
       <ThemedText variant="caption" color="textSecondary" isCentered>
         {"The design makes room for it.\nYour original is never changed."}
@@ -43,6 +32,5 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
     borderColor: colors.ornament,
     backgroundColor: colors.background
-  },
-  spinner: { height: sizes.touchTarget }
+  }
 });

@@ -17,9 +17,9 @@ import { ThemedText } from "../../controls/ThemedText";
 type PhotoPanelProps = { editor: CardEditor; cardPhoto: CardPhoto; photo: ScenePhoto | null };
 
 export function PhotoPanel({ editor, cardPhoto, photo }: PhotoPanelProps): ReactNode {
-  const { isImporting, pickPhoto, removePhoto } = cardPhoto;
+  const { pickPhoto, removePhoto } = cardPhoto;
   if (photo === null) {
-    return <AddPhotoTile isImporting={isImporting} onPress={pickPhoto} />;
+    return <AddPhotoTile onPress={pickPhoto} />;
   }
   return (
     <View style={styles.content}>
@@ -33,7 +33,7 @@ export function PhotoPanel({ editor, cardPhoto, photo }: PhotoPanelProps): React
         <ToolButton
           label="Replace photo"
           icon="images-outline"
-          isBusy={isImporting}
+
           onPress={pickPhoto}
         />
         <ToolButton

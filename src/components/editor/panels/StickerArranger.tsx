@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useCallback, useEffect, useRef, type ReactNode } from "react";
+import { StyleSheet, View, type ScrollView } from "react-native";
 
 import { ToolButton } from "./ToolButton";
 import { TransformButtons } from "./TransformButtons";
@@ -7,12 +7,17 @@ import { getSticker } from "../../../data/stickers";
 import type { EditorFocusController } from "../../../hooks/useEditorFocus";
 import type { CardEditor } from "../../../hooks/useEditSession";
 import type { StickerActions } from "../../../hooks/useStickerActions";
+import { spacing } from "../../../theme/theme";
 import type { Scene } from "../../../types/scene";
 import { StickerImage } from "../../canvas/StickerImage";
 import { ButtonRow } from "../../controls/ButtonRow";
 import { OptionTile } from "../../controls/OptionTile";
 import { ScrollRow } from "../../controls/ScrollRow";
 import { SummaryRow } from "../../controls/SummaryRow";
+
+const TILE_SIZE = 50;
+/** How many tiles stay visible before the selected one. */
+const PRECEDING_TILE_COUNT = 3;
 
 export type StickerArrangerProps = {
   editor: CardEditor;
@@ -28,9 +33,23 @@ export function StickerArranger({
   stickerActions
 }: StickerArrangerProps): ReactNode {
   const placement = stickers.find(({ id }) => id === focus.placementId);
+  const selectedIndex = placement ? stickers.indexOf(placement) : 0;
+  const rowRef = useRef<ScrollView>(null);
+
+  const scrollToSelection = useCallback(() => {
+    const x = Math.max(0, selectedIndex - PRECEDING_TILE_COUNT) * (TILE_SIZE + spacing.sm);
+    rowRef.current?.scrollTo({ x, animated: false });
+  }, [selectedIndex]);
+  useEffect(scrollToSelection, [scrollToSelection]);
+
   return (
     <>
-      <ScrollRow role="radiogroup" aria-label="Stickers on the card">
+      <ScrollRow
+        ref={rowRef}
+        onContentSizeChange={scrollToSelection}
+        role="radiogroup"
+        aria-label="Stickers on the card"
+      >
         {stickers.map(({ id, stickerId }, index) => (
           <OptionTile
             key={id}
@@ -87,6 +106,6 @@ export function StickerArranger({
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 50, height: 50, padding: 4 },
+  tile: { width: TILE_SIZE, height: TILE_SIZE, padding: spacing.xs },
   hint: { flexGrow: 1, justifyContent: "center" }
 });

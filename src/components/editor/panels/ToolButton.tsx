@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { colors, radii, spacing } from "../../../theme/theme";
 import { Icon, type IconName } from "../../controls/Icon";
@@ -9,24 +9,19 @@ import { Touchable, type TouchableProps } from "../../controls/Touchable";
 type ToolButtonProps = Pick<TouchableProps, "label" | "onPress" | "disabled"> & {
   icon: IconName;
   isDestructive?: boolean;
-  isBusy?: boolean;
 };
 
 /** An icon above its label. */
 export function ToolButton({
   icon,
   isDestructive,
-  isBusy,
+
   ...touchableProps
 }: ToolButtonProps): ReactNode {
   const color = isDestructive ? "error" : "textPrimary";
   return (
-    <Touchable aria-busy={isBusy} style={styles.button} {...touchableProps}>
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors.focus} />
-      ) : (
-        <Icon name={icon} color={color} />
-      )}
+    <Touchable style={styles.button} {...touchableProps}>
+      <Icon name={icon} color={color} />
       <ThemedText variant="caption" color={color} isCompact>
         {touchableProps.label}
       </ThemedText>

@@ -23,7 +23,6 @@ export function EditorSheet({
 
   function saveRecipients(names: string[]): void {
     applyEdit((current) => setAdditionalRecipients(current, names));
-    onClose();
   }
 
   switch (name) {
@@ -48,7 +47,7 @@ export function EditorSheet({
         <RecipientsSheet
           initialNames={card.additionalRecipients ?? []}
           onSave={saveRecipients}
-          onDiscard={onClose}
+          onClose={onClose}
         />
       );
     case "date":

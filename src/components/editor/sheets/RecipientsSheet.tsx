@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { MAX_ADDITIONAL_RECIPIENT_COUNT } from "../../../data/cardRules";
+import { useAppStateChange } from "../../../hooks/useAppStateChange";
 import { parseRecipientList } from "../../../services/recipients/parseRecipientList";
 import { formatCount } from "../../../services/text/phrases";
 import { Button } from "../../controls/Button";
@@ -15,18 +16,26 @@ import { ThemedText } from "../../controls/ThemedText";
 type RecipientsSheetProps = {
   initialNames: string[];
   onSave: (names: string[]) => void;
-  onDiscard: () => void;
+  onClose: () => void;
 };
 
 /** Closing saves a valid list, and asks before it discards an invalid one. */
 export function RecipientsSheet({
   initialNames,
   onSave,
-  onDiscard
+  onClose
 }: RecipientsSheetProps): ReactNode {
   const [text, setText] = useState(initialNames.join("\n"));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { names, problem } = parseRecipientList(text);
+
+  // The system may end the app while the user looks up names elsewhere.
+  useAppStateChange(() => problem === null && onSave(names));
+
+  function saveAndClose(): void {
+    onSave(names);
+    onClose();
+  }
 
   if (isConfirmingDiscard) {
     return (
@@ -35,7 +44,7 @@ export function RecipientsSheet({
         message={`${problem} The names that were already on the card stay.`}
         confirmLabel="Discard changes"
         cancelLabel="Keep editing"
-        onConfirm={onDiscard}
+        onConfirm={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     );
@@ -44,13 +53,13 @@ export function RecipientsSheet({
   const footer = (
     <>
       {problem !== null && <Notice tone="error" title={problem} />}
-      <Button label="Done" disabled={problem !== null} onPress={() => onSave(names)} />
+      <Button label="Done" disabled={problem !== null} onPress={saveAndClose} />
     </>
   );
   return (
     <Sheet
       title="Add more people"
-      onClose={() => (problem === null ? onSave(names) : setIsConfirmingDiscard(true))}
+      onClose={() => (problem === null ? saveAndClose() : setIsConfirmingDiscard(true))}
       footer={footer}
     >
       <LabeledSection
