@@ -7,12 +7,12 @@ for (const cardCount of [100, 1000]) {
     page
   }) => {
     await page.goto(`/?samples=${cardCount}&stall=capture`);
-    // Chromium binds a wheel gesture to the element that can scroll when the gesture starts.
-    await getCardTiles(page).nth(7).hover();
     const tileCounts = [];
 
     await expect(async () => {
-      await page.mouse.wheel(0, 600);
+      await getCardTiles(page)
+        .last()
+        .evaluate((tile) => tile.scrollIntoView({ block: "center" }));
       tileCounts.push(await getCardTiles(page).count());
       expect(await page.getByText(/^Sample [6-9]\d$/).count()).toBeGreaterThan(0);
     }).toPass({ intervals: [150], timeout: 90_000 });

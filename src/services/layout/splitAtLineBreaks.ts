@@ -3,11 +3,15 @@ import { LineBreaker } from "linebreak";
 /** Latin and Cyrillic letters. */
 const LETTER = "[A-Za-zÀ-ÖØ-öø-ɏЀ-ҁḀ-ỿ]";
 
-/**
- * A word with at most one apostrophe and trailing punctuation, followed by the paragraph's end or
- * by a space and another letter. UAX #14 allows a break after it and none inside it.
- */
-const PLAIN_WORD = new RegExp(`${LETTER}+(?:['’]${LETTER}+)?[.,:;!?]*(?: (?=${LETTER})|$)`, "y");
+/** Chinese characters, and the kana that may start a line. */
+const IDEOGRAPH = "[一-鿿あいうえお-ぢつ-もやゆよ-ろわ-んアイウエオ-ヂツ-モヤユヨ-ロワ-ン]";
+
+/** At most one apostrophe and trailing punctuation, then the end or a space before a letter. */
+const ALPHABETIC_WORD = `${LETTER}+(?:['’]${LETTER}+)?[.,:;!?]*(?: (?=${LETTER})|$)`;
+const IDEOGRAPHIC_WORD = `${IDEOGRAPH}[、。，]?(?=${IDEOGRAPH})`;
+
+/** UAX #14 allows a break after a match and none inside it. */
+const PLAIN_WORD = new RegExp(`${ALPHABETIC_WORD}|${IDEOGRAPHIC_WORD}`, "y");
 
 /**
  * Splits a paragraph at each line break opportunity of UAX #14. Plain words skip `LineBreaker`,
