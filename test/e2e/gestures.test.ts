@@ -22,8 +22,10 @@ async function moveFingers(page, origin, paths) {
       touchPoints
     });
   }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-  await page.getByText("Saving…").waitFor();
+  await Promise.all([
+    page.getByText("Saving…").waitFor(),
+    session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
+  ]);
   await waitForAutosave(page);
 }
 
